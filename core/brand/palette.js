@@ -1,0 +1,22 @@
+/** The light colors of the app, reports, mail and pages. Each tone has a tint to stand on. */
+export const PALETTE = {
+  page: '#F4F6F9',
+  card: '#FFFFFF',
+  line: '#D9E0E8',
+  fieldBorder: '#8795A7',
+  text: '#1F2D3D',
+  muted: '#55657A',
+  accent: '#FFB020',
+  primary: '#0B62D6',
+  primaryTint: '#E4EFFD',
+  success: '#17753A',
+  successTint: '#E3F4E8',
+  neutral: '#55657A',
+  neutralTint: '#E9EDF2',
+  warning: '#8A5A00',
+  warningTint: '#FFF2D6',
+  serious: '#B8400C',
+  seriousTint: '#FFEADF',
+  danger: '#C62828',
+  dangerTint: '#FDE8E8',
+};

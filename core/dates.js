@@ -1,0 +1,35 @@
+import { tz } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+
+// A calendar date (`YYYY-MM-DD`) parses as midnight UTC, so it is only ever reckoned in UTC.
+const IN_UTC = { in: tz('UTC') };
+const ISO_DATE = 'yyyy-MM-dd';
+
+/**
+ * @param {Date | string | number} moment
+ * @param {string} pattern A date-fns pattern.
+ * @param {string} [timeZone] The device's own when left out.
+ */
+export const formatMoment = (moment, pattern, timeZone) =>
+  format(moment, pattern, { in: timeZone && tz(timeZone) });
+
+/** The calendar date that it is in `timeZone` at `moment`. */
+export const dateIn = (moment, timeZone) => formatMoment(moment, ISO_DATE, timeZone);
+
+export const addCalendarDays = (date, days) => format(addDays(date, days, IN_UTC), ISO_DATE);
+
+export const calendarDaysBetween = (from, to) => differenceInCalendarDays(to, from, IN_UTC);
+
+/** `Jan 7`, with the year unless it is that of `today`. */
+export function formatDate(date, today) {
+  const isThisYear = date.slice(0, 4) === today?.slice(0, 4);
+  return format(date, isThisYear ? 'MMM d' : 'MMM d, yyyy', IN_UTC);
+}
+
+/** `January 7, 2027` */
+export const formatLongDate = (date) => format(date, 'MMMM d, yyyy', IN_UTC);
+
+/** `4:00 PM` */
+export const formatTime = (moment, timeZone) => formatMoment(moment, 'h:mm a', timeZone);

@@ -1,0 +1,31 @@
+import { round } from 'es-toolkit';
+import { severityOf } from './severity.js';
+
+function worstSeverityByItem(observations) {
+  const worst = new Map();
+  for (const { itemId, severity } of observations) {
+    if (severity > (worst.get(itemId) ?? 0)) worst.set(itemId, severity);
+  }
+  return worst;
+}
+
+/**
+ * 100 × compliant weight ÷ (compliant weight + deficient weight × severity factor).
+ * @param {Pick<import('./content.js').InspectionContent, 'responses' | 'observations'>} content
+ * @param {{ id: string, weight: number }[]} items A whole checklist's, or one section's.
+ * @returns {number | null} Null when no item is compliant or deficient.
+ */
+export function scoreOf({ responses, observations }, items) {
+  const results = new Map(responses.map(({ itemId, result }) => [itemId, result]));
+  const worst = worstSeverityByItem(observations);
+  let earned = 0;
+  let lost = 0;
+  for (const { id, weight } of items) {
+    const result = results.get(id);
+    if (result === 'compliant') earned += weight;
+    if (result === 'deficient') lost += weight * severityOf(worst.get(id)).factor;
+  }
+  return earned + lost === 0 ? null : (100 * earned) / (earned + lost);
+}
+
+export const formatScore = (score) => (score === null ? '—' : round(score, 1).toFixed(1));

@@ -1,0 +1,33 @@
+import { mapValues } from 'es-toolkit';
+import { z } from 'zod';
+import { id, instant, orEmpty } from '../fields.js';
+import { invalidField, parseInput } from '../problems.js';
+import { RECORD_TYPES } from './types.js';
+
+const envelope = (type) => ({
+  type: z.literal(type),
+  id: id(),
+  updatedAt: instant(),
+  baseUpdatedAt: orEmpty(instant()),
+  deleted: orEmpty(z.boolean(), false),
+});
+
+const SCHEMAS = new Map(
+  Object.entries(
+    mapValues(RECORD_TYPES, ({ schema, parent }, type) => ({
+      whole: schema.safeExtend(envelope(type)),
+      tombstone: z.object({ ...envelope(type), ...(parent && { [parent.key]: id().optional() }) }),
+    })),
+  ),
+);
+
+/**
+ * Reads a record as a client sent it: text is cleaned, a field left out takes its empty default,
+ * and the server's own fields are dropped. Of a deletion only the envelope and parent are kept.
+ * @throws {import('../problems.js').Problem} `invalid`
+ */
+export function parseRecord(input) {
+  const schemas = SCHEMAS.get(input?.type);
+  if (!schemas) throw invalidField('type', 'That is not a kind of record');
+  return parseInput(input.deleted === true ? schemas.tombstone : schemas.whole, input);
+}
