@@ -12,11 +12,17 @@ const envelope = (type) => ({
   deleted: orEmpty(z.boolean(), false),
 });
 
+function tombstoneSchema(type, parent) {
+  // An answer is found through its inspection. Any other record is found by its id alone.
+  const parentId = type === 'itemResponse' ? id() : id().optional();
+  return z.object({ ...envelope(type), ...(parent && { [parent.key]: parentId }) });
+}
+
 const SCHEMAS = new Map(
   Object.entries(
     mapValues(RECORD_TYPES, ({ schema, parent }, type) => ({
       whole: schema.safeExtend(envelope(type)),
-      tombstone: z.object({ ...envelope(type), ...(parent && { [parent.key]: id().optional() }) }),
+      tombstone: tombstoneSchema(type, parent),
     })),
   ),
 );

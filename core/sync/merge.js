@@ -1,13 +1,17 @@
+import { isFinished } from '../inspections/status.js';
 import { haveSameContent } from '../records/content.js';
 import { RECORD_TYPES } from '../records/types.js';
 
 /**
- * A record as the server keeps it. `deviceId` wrote this version. `receipts` holds, for each
- * device, the `updatedAt` of its last push and the version that stood after it: that is how a
- * replay is known, whatever the device's clock says. Neither goes back on the wire.
+ * A record as the server keeps it. None of these fields goes back on the wire.
  * @typedef {object} StoredRecord
- * @property {string} deviceId
- * @property {Record<string, [sentAt: string, storedAt: string]>} receipts
+ * @property {string | null} deviceId The device that wrote this version; null if the server did.
+ * @property {string | null} editedBy The user who is told if this version loses a conflict.
+ * @property {[deviceId: string, sentAt: string, storedAt: string][]} receipts For each device,
+ *   the `updatedAt` of its last push and the version that stood after it. That is how a replay
+ *   is known, whatever the device's clock says.
+ * @property {string} stamp The company's change clock when it last changed.
+ * @property {boolean} live Neither deleted nor under a tombstone.
  */
 
 const earlier = (one, other) => (one < other ? one : other);
@@ -18,52 +22,58 @@ export function nextVersion(previous, time) {
   return new Date(Date.parse(previous) + 1).toISOString();
 }
 
-function isReplay(incoming, receipt, now) {
-  if (!receipt) return false;
-  const [sentAt, storedAt] = receipt;
+function isReplay(incoming, [, sentAt, storedAt], now) {
   const sawTheReply = incoming.baseUpdatedAt !== null && incoming.baseUpdatedAt >= storedAt;
   const clockWasSetBack = sentAt > now && incoming.updatedAt <= now;
-  return incoming.updatedAt <= sentAt && !sawTheReply && !clockWasSetBack;
+  return !sawTheReply && incoming.updatedAt <= (clockWasSetBack ? storedAt : sentAt);
 }
 
 /** The stored record with the edit laid over it, so a tombstone keeps what it hides. */
-function applyEdit(stored, { baseUpdatedAt: _base, ...fields }, now) {
-  const edit = { ...stored, ...fields, updatedAt: earlier(fields.updatedAt, now) };
+function applyEdit(stored, { baseUpdatedAt: _base, ...fields }, { deviceId, userId, now }) {
+  const updatedAt = earlier(fields.updatedAt, now);
+  const edit = { ...stored, ...fields, updatedAt, deviceId, editedBy: userId };
   const { madeAt } = RECORD_TYPES[edit.type];
-  if (madeAt) edit[madeAt] ??= stored?.[madeAt] ?? edit.updatedAt;
+  if (madeAt) edit[madeAt] ??= stored?.[madeAt] ?? updatedAt;
+  if (edit.type === 'inspection' && isFinished(edit)) {
+    edit.completedAt ??= stored?.completedAt ?? updatedAt;
+  }
   return edit;
+}
+
+/** What the loser imposes on the winner makes a version that no device has seen. */
+function reconcile(winner, loser) {
+  const blend = RECORD_TYPES[winner.type].reconcile?.(winner, loser) ?? winner;
+  return blend === winner ? winner : { ...blend, deviceId: null };
 }
 
 /**
  * Decides what one pushed record does to the stored one.
  * @param {StoredRecord | undefined} stored
  * @param {object} incoming From `parseRecord`.
- * @param {{ deviceId: string, now: string }} push
- * @returns {{ record: StoredRecord, loser?: object, loserWasStored?: boolean }} `record` is what
- *   stands afterwards: `stored` itself when nothing changes. `loser` is there after a conflict.
+ * @param {{ deviceId: string, userId: string, now: string }} push
+ * @returns {{ record: StoredRecord, loser?: StoredRecord }} `record` is what stands afterwards:
+ *   `stored` itself after a replay, and the same version with a new receipt after an edit that
+ *   lost or changed nothing. `loser` is there after a conflict.
  */
-export function mergeRecord(stored, incoming, { deviceId, now }) {
-  const edit = applyEdit(stored, incoming, now);
-  const save = (content) => {
-    const updatedAt = nextVersion(stored?.updatedAt, edit.updatedAt);
-    const receipts = { ...stored?.receipts, [deviceId]: [incoming.updatedAt, updatedAt] };
-    return { ...content, updatedAt, deviceId, receipts };
+export function mergeRecord(stored, incoming, push) {
+  const edit = applyEdit(stored, incoming, push);
+  const isOwn = ([deviceId]) => deviceId === push.deviceId;
+  const stand = (content) => {
+    const updatedAt =
+      content === stored ? stored.updatedAt : nextVersion(stored?.updatedAt, edit.updatedAt);
+    const others = stored?.receipts.filter((receipt) => !isOwn(receipt)) ?? [];
+    const receipts = [...others, [push.deviceId, incoming.updatedAt, updatedAt]];
+    return { ...content, updatedAt, receipts };
   };
+  if (!stored) return { record: stand(edit) };
 
-  if (!stored) return { record: save(edit) };
-  if (haveSameContent(stored, edit)) return { record: stored };
-  if (incoming.baseUpdatedAt === stored.updatedAt) return { record: save(edit) };
-
-  const receipt = Object.hasOwn(stored.receipts, deviceId) && stored.receipts[deviceId];
-  if (isReplay(incoming, receipt, now)) return { record: stored };
-  if (stored.deviceId === deviceId) {
-    return { record: incoming.updatedAt > earlier(...receipt) ? save(edit) : stored };
+  const receipt = stored.receipts.find(isOwn);
+  if (receipt && isReplay(incoming, receipt, push.now)) return { record: stored };
+  if (haveSameContent(stored, edit)) return { record: stand(stored) };
+  if (incoming.baseUpdatedAt === stored.updatedAt || stored.deviceId === push.deviceId) {
+    return { record: stand(edit) };
   }
 
-  const { reconcile = (winner) => winner } = RECORD_TYPES[stored.type];
-  if (edit.updatedAt > stored.updatedAt) {
-    return { record: save(reconcile(edit, stored)), loser: stored, loserWasStored: true };
-  }
-  const winner = reconcile(stored, edit);
-  return { record: winner === stored ? stored : save(winner), loser: edit, loserWasStored: false };
+  const [winner, loser] = edit.updatedAt > stored.updatedAt ? [edit, stored] : [stored, edit];
+  return { record: stand(reconcile(winner, loser)), loser };
 }

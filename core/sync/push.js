@@ -1,0 +1,144 @@
+import { groupBy, sortBy, uniq } from 'es-toolkit';
+import { invalidField, Problem } from '../problems.js';
+import { haveSameContent } from '../records/content.js';
+import { parentIdOf, RECORD_TYPES } from '../records/types.js';
+import { InspectionChange } from './InspectionChange.js';
+import { conflictCopyOf } from './conflicts.js';
+import { mergeRecord } from './merge.js';
+import { refusal } from './refusals.js';
+import { checkEdit, checkIdentity } from './rules.js';
+import { orRefusal, toWire } from './wire.js';
+
+/**
+ * What a push is judged against.
+ * @typedef {object} Known
+ * @property {Map<string, object[]>} inspections By id, the stored records of each inspection that
+ *   the push touches and the user can see.
+ * @property {Set<string>} foreignIds The push's ids that are in use out of the user's reach.
+ * @property {Map<string, object[]>} checklists By id, the items of each that the company may use.
+ * @property {string[]} groupIds The groups that the user may add to.
+ * @property {object[]} people The company's users; needed when the push names an assignee.
+ */
+
+/** Parents first. Among one type, deletions make room first, and one record's versions keep order. */
+function inWorkingOrder(entries) {
+  const byType = groupBy(entries, ({ incoming }) => incoming?.type);
+  return Object.keys(RECORD_TYPES).flatMap((type) => {
+    const ofType = byType[type] ?? [];
+    const editedIds = new Set(ofType.map(({ incoming }) => !incoming.deleted && incoming.id));
+    return sortBy(ofType, [
+      ({ incoming }) => editedIds.has(incoming.id),
+      ({ incoming }) => incoming.updatedAt,
+    ]);
+  });
+}
+
+class Push {
+  /** The change that holds each record. Answers are found through their inspection instead. */
+  #homes = new Map();
+  #refusals = new Map();
+
+  constructor(known, author) {
+    this.known = known;
+    this.author = author;
+    for (const [id, records] of known.inspections) {
+      const { checklistId } = records.find((record) => record.id === id);
+      const change = new InspectionChange(id, records, known.checklists.get(checklistId), author);
+      for (const record of records) this.#house(record, change);
+    }
+  }
+
+  #house({ type, id }, change) {
+    if (type !== 'itemResponse') this.#homes.set(id, change);
+  }
+
+  #start({ id, groupId, checklistId }) {
+    if (!this.known.groupIds.includes(groupId)) {
+      throw refusal('out_of_reach', "You don't have access to this inspection's group.");
+    }
+    const items = this.known.checklists.get(checklistId);
+    if (!items) throw invalidField('checklistId', 'That checklist does not exist');
+    return new InspectionChange(id, [], items, this.author);
+  }
+
+  #orphaned(parentId) {
+    const { code, message, details } = this.#refusals.get(parentId) ?? {};
+    if (!code) return refusal('out_of_reach');
+    return new Problem(code, { message, reason: details.reason, parentId });
+  }
+
+  #merge(home, incoming) {
+    const { foreignIds, people } = this.known;
+    const parentId = parentIdOf(incoming);
+    const stored = home?.get(incoming.id);
+    if (stored) checkIdentity(stored, incoming);
+    else if (foreignIds.has(incoming.id) || foreignIds.has(parentId)) throw refusal('out_of_reach');
+    else if (incoming.deleted) return {};
+    else if (parentId && home?.get(parentId).type !== RECORD_TYPES[incoming.type].parent.type) {
+      throw this.#orphaned(parentId);
+    }
+
+    const change = home ?? this.#start(incoming);
+    const { user, deviceId, now } = this.author;
+    const merged = mergeRecord(stored, incoming, { deviceId, userId: user.id, now });
+    const isNewVersion = merged.record.updatedAt !== stored?.updatedAt;
+    if (isNewVersion || merged.loser) checkEdit({ change, stored, record: incoming, people });
+
+    if (isNewVersion) change.put(merged.record);
+    else change.keep(merged.record);
+    this.#house(incoming, change);
+    const conflict = merged.loser && conflictCopyOf(change, incoming, merged);
+    return { change, conflict, wrote: merged.record !== stored };
+  }
+
+  /** @param {import('./wire.js').PushEntry} entry */
+  apply({ id, incoming, error }) {
+    const change =
+      incoming && (this.#homes.get(incoming.id) ?? this.#homes.get(parentIdOf(incoming)));
+    const outcome = error ? { error } : orRefusal(() => this.#merge(change, incoming));
+    if (outcome.error) this.#refusals.set(incoming?.id ?? id, outcome.error);
+    return { change, ...outcome };
+  }
+}
+
+function resultOf({ id, incoming }, { change, conflict, error }) {
+  const standing =
+    change?.id === incoming?.id ? change?.after.inspection : change?.get(incoming.id);
+  if (error) {
+    return { id, status: 'failed', error: error.toJSON(), record: standing && toWire(standing) };
+  }
+  const { updatedAt } = standing ?? incoming;
+  if (conflict) {
+    return {
+      id,
+      status: 'conflict',
+      updatedAt,
+      record: toWire(standing),
+      conflictCopy: conflict.copy,
+    };
+  }
+  if (!standing || haveSameContent(standing, incoming)) return { id, status: 'synced', updatedAt };
+  return { id, status: 'synced', updatedAt, record: toWire(standing) };
+}
+
+/**
+ * Works out what a push does. One refused record holds up only the records under it.
+ * @param {import('./wire.js').PushEntry[]} entries
+ * @param {Known} known
+ * @param {{ user: object, deviceId: string, now: string, stamp: string }} author
+ * @returns {{ changes: InspectionChange[], conflicts: object[], results: () => object[] }} Ask for
+ *   the results last, so that they tell of anything amended meanwhile.
+ */
+export function applyPush(entries, known, author) {
+  const push = new Push(known, author);
+  const unreadable = entries.filter((entry) => entry.error);
+  const outcomes = new Map(
+    [...unreadable, ...inWorkingOrder(entries)].map((entry) => [entry, push.apply(entry)]),
+  );
+  const writes = [...outcomes.values()].filter((outcome) => outcome.wrote);
+  return {
+    changes: uniq(writes.map(({ change }) => change)),
+    conflicts: writes.flatMap(({ conflict }) => conflict ?? []),
+    results: () => entries.map((entry) => resultOf(entry, outcomes.get(entry))),
+  };
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { BOUNDS } from '../bounds.js';
+import { line, required } from '../fields.js';
+import { Problem } from '../problems.js';
+import { parseRecord } from '../records/parse.js';
+import { counted } from '../words.js';
+
+/** The body of a push. Its records are read one by one, so that a bad one fails alone. */
+export const pushSchema = z.object({
+  deviceId: required(line(100), 'Name the device'),
+  records: z.array(z.unknown(), 'Send a list of records'),
+});
+
+/** Gives what `work` returns, or `{ error }` if it refuses. */
+export function orRefusal(work) {
+  try {
+    return work();
+  } catch (error) {
+    if (error instanceof Problem) return { error };
+    throw error;
+  }
+}
+
+/**
+ * One record of a push: parsed as `incoming`, or refused with `error`.
+ * @typedef {{ id: unknown, incoming?: object, error?: Problem }} PushEntry
+ */
+
+/** @returns {PushEntry[]} */
+export function readPush(records) {
+  if (records.length > BOUNDS.pushRecords) {
+    const message = `Send at most ${counted(BOUNDS.pushRecords, 'record')} at a time.`;
+    throw new Problem('too_large', { message });
+  }
+  return records.map((input) => ({
+    id: input?.id ?? null,
+    ...orRefusal(() => ({ incoming: parseRecord(input) })),
+  }));
+}
+
+/** A stored record as clients see it, without the server's bookkeeping. */
+export const toWire = ({ deviceId, editedBy, receipts, stamp, live, ...record }) => ({
+  ...record,
+  syncState: 'synced',
+});
+
+/**
+ * What a pull carries of one inspection: tombstones, but not what they hide.
+ * @param {object[]} children All the records under it, or those that have changed.
+ */
+export function pulledRecords(inspection, children) {
+  const shown = inspection.deleted ? [] : children.filter(({ live, deleted }) => live || deleted);
+  return [inspection, ...shown].map(toWire);
+}
