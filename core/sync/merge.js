@@ -23,6 +23,7 @@ export function nextVersion(previous, time) {
 }
 
 function isReplay(incoming, [, sentAt, storedAt], now) {
+  if (incoming.updatedAt === sentAt) return true;
   const sawTheReply = incoming.baseUpdatedAt !== null && incoming.baseUpdatedAt >= storedAt;
   const clockWasSetBack = sentAt > now && incoming.updatedAt <= now;
   return !sawTheReply && incoming.updatedAt <= (clockWasSetBack ? storedAt : sentAt);
@@ -68,11 +69,10 @@ export function mergeRecord(stored, incoming, push) {
   if (!stored) return { record: stand(edit) };
 
   const receipt = stored.receipts.find(isOwn);
-  if (receipt && isReplay(incoming, receipt, push.now)) return { record: stored };
+  const sawStored = incoming.baseUpdatedAt === stored.updatedAt;
+  if (!sawStored && receipt && isReplay(incoming, receipt, push.now)) return { record: stored };
   if (haveSameContent(stored, edit)) return { record: stand(stored) };
-  if (incoming.baseUpdatedAt === stored.updatedAt || stored.deviceId === push.deviceId) {
-    return { record: stand(edit) };
-  }
+  if (sawStored || stored.deviceId === push.deviceId) return { record: stand(edit) };
 
   const [winner, loser] = edit.updatedAt > stored.updatedAt ? [edit, stored] : [stored, edit];
   return { record: stand(reconcile(winner, loser)), loser };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { BOUNDS } from '../bounds.js';
 import { line, required } from '../fields.js';
+import { sealOf } from '../inspections/seal.js';
 import { Problem } from '../problems.js';
 import { parseRecord } from '../records/parse.js';
 import { counted } from '../words.js';
@@ -51,4 +52,16 @@ export const toWire = ({ deviceId, editedBy, receipts, stamp, live, ...record })
 export function pulledRecords(inspection, children) {
   const shown = inspection.deleted ? [] : children.filter(({ live, deleted }) => live || deleted);
   return [inspection, ...shown].map(toWire);
+}
+
+/**
+ * One inspection as `GET /inspections/{id}` gives it.
+ * @param {import('../inspections/content.js').InspectionContent} content
+ */
+export function openedInspection(content) {
+  const { inspection, ...children } = content;
+  return {
+    inspection: { ...toWire(inspection), contentHash: sealOf(content) },
+    records: Object.values(children).flat().map(toWire),
+  };
 }
