@@ -10,12 +10,11 @@ function worstSeverityByItem(observations) {
 }
 
 /**
- * 100 × compliant weight ÷ (compliant weight + deficient weight × severity factor).
+ * The weight of the compliant items, and that of the deficient ones times their severity factors.
  * @param {Pick<import('./content.js').InspectionContent, 'responses' | 'observations'>} content
  * @param {{ id: string, weight: number }[]} items A whole checklist's, or one section's.
- * @returns {number | null} Null when no item is compliant or deficient.
  */
-export function scoreOf({ responses, observations }, items) {
+export function pointsOf({ responses, observations }, items) {
   const results = new Map(responses.map(({ itemId, result }) => [itemId, result]));
   const worst = worstSeverityByItem(observations);
   let earned = 0;
@@ -25,6 +24,15 @@ export function scoreOf({ responses, observations }, items) {
     if (result === 'compliant') earned += weight;
     if (result === 'deficient') lost += weight * severityOf(worst.get(id)).factor;
   }
+  return { earned, lost };
+}
+
+/**
+ * 100 × compliant weight ÷ (compliant weight + deficient weight × severity factor).
+ * @returns {number | null} Null when no item is compliant or deficient.
+ */
+export function scoreOf(content, items) {
+  const { earned, lost } = pointsOf(content, items);
   return earned + lost === 0 ? null : (100 * earned) / (earned + lost);
 }
 

@@ -1,0 +1,39 @@
+import { uniq } from 'es-toolkit';
+import { z } from 'zod';
+import { BOUNDS } from '../bounds.js';
+import { email, id, instant, orEmpty, sha256 } from '../fields.js';
+import { REPORT_FORMATS } from '../reports/formats.js';
+import { REPORT_TEMPLATES, STANDARD_TEMPLATE } from '../reports/templates.js';
+
+const recipients = z
+  .array(email(), 'Send a list of email addresses')
+  .overwrite(uniq)
+  .max(BOUNDS.recipients, `Send to at most ${BOUNDS.recipients} recipients`);
+
+/** What the sender chooses. A courtesy copy goes to the site contact, so it needs no recipients. */
+export const sendChoicesSchema = z
+  .object({
+    kind: orEmpty(z.enum(['full', 'courtesy'], 'Choose a full or a courtesy submission'), 'full'),
+    format: z.enum(Object.keys(REPORT_FORMATS), 'Choose PDF or Word'),
+    template: orEmpty(
+      z.enum(Object.keys(REPORT_TEMPLATES), 'Choose a template'),
+      STANDARD_TEMPLATE,
+    ),
+    recipients: orEmpty(recipients, []),
+  })
+  .refine((choices) => choices.kind === 'courtesy' || choices.recipients.length > 0, {
+    path: ['recipients'],
+    error: 'Add at least one recipient',
+  });
+
+/** `id` makes a retry harmless, and `contentHash` is the seal of what the sender saw. */
+export const submissionSchema = sendChoicesSchema.safeExtend({
+  id: id(),
+  contentHash: sha256(),
+  queuedAt: orEmpty(instant()),
+});
+
+/** Sends a failed mail again, to a corrected address if one is given. */
+export const redeliverySchema = z.object({ email: email().optional() });
+
+export const previewSchema = z.object({ id: id() });
