@@ -112,8 +112,10 @@ export function buildReport({
 
 /** @typedef {ReturnType<typeof buildReport>} Report */
 
-/** @returns {string[]} The logo and each photo that a report's template shows. */
-export function imagesOf({ branding, parts, findings }) {
-  const photos = parts.includes('findings') ? findings.flatMap((finding) => finding.photos) : [];
-  return uniq([branding.logo, ...photos.map(({ image }) => image)]);
-}
+/** The photos that a report's template shows. */
+export const photosOf = ({ parts, findings }) =>
+  parts.includes('findings') ? findings.flatMap(({ photos }) => photos) : [];
+
+/** @returns {string[]} The names of the logo and of each photo shown. */
+export const imagesOf = (report) =>
+  uniq([report.branding.logo, ...photosOf(report).map(({ image }) => image)]);

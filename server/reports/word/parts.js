@@ -1,0 +1,119 @@
+import {
+  ExternalHyperlink,
+  HeadingLevel,
+  ImageRun,
+  Paragraph,
+  ShadingType,
+  Table,
+  TableBorders,
+  TableCell,
+  TableLayoutType,
+  TableRow,
+  TextRun,
+} from 'docx';
+import { COLORS, rule, TEXT_WIDTH } from './styles.js';
+
+const NO_BREAK_SPACE = '\u00A0';
+const CELL_MARGINS = { top: 90, bottom: 70, left: 100, right: 100 };
+
+export const NEW_PAGE = { pageBreakBefore: true, spacing: { before: 0 } };
+export const UNDERLINED = { borders: { bottom: rule(COLORS.line) } };
+
+export const fill = (color) => ({ shading: { type: ShadingType.CLEAR, fill: color } });
+
+const lines = (text) =>
+  text.split('\n').map((line, index) => new TextRun({ text: line, break: Math.min(index, 1) }));
+
+/** @param {string | object | object[]} content Text, with its line breaks, or runs. */
+export const paragraph = (content, options) =>
+  new Paragraph({
+    children: typeof content === 'string' ? lines(content) : [content].flat(),
+    ...options,
+  });
+
+export const heading = (text, options) =>
+  paragraph(text, { heading: HeadingLevel.HEADING_1, ...options });
+
+export const subheading = (text) => paragraph(text, { heading: HeadingLevel.HEADING_2 });
+
+export const note = (text, options) => paragraph(text, { style: 'Note', ...options });
+
+export const badge = ({ label, tone }) =>
+  new TextRun({
+    text: ` ${label} `.replaceAll(' ', NO_BREAK_SPACE),
+    bold: true,
+    size: 18,
+    color: COLORS[tone],
+    ...fill(COLORS[`${tone}Tint`]),
+  });
+
+/** Plain text when there is no address. */
+export function link({ label, url }) {
+  if (!url) return new TextRun(label);
+  // Word calls a whole file damaged over one address with a raw space in it.
+  const { href } = new URL(url);
+  return new ExternalHyperlink({
+    link: href,
+    children: [new TextRun({ text: label, style: 'Hyperlink' })],
+  });
+}
+
+/**
+ * @param {import('../images.js').ReportImage} image Shown whole, as large as fits in `box`.
+ * @param {{ width: number, height: number }} box In pixels, at 96 an inch.
+ */
+export function picture({ bytes, format, width, height }, box, description) {
+  const scale = Math.min(box.width / width, box.height / height);
+  return new ImageRun({
+    type: format === 'jpeg' ? 'jpg' : format,
+    data: bytes,
+    transformation: { width: width * scale, height: height * scale },
+    altText: { name: description, description },
+  });
+}
+
+/**
+ * A table across the page, with no lines of its own. A page break splits a row only where a cell
+ * says that it `isLong`.
+ * @param {number[]} widths Percents.
+ * @param {import('docx').ITableCellOptions[][]} rows
+ */
+export function grid(widths, rows, { hasHeader = false, margins = CELL_MARGINS } = {}) {
+  const columnWidths = widths.map((percent) => Math.round((TEXT_WIDTH * percent) / 100));
+  const cell = (options, column) =>
+    new TableCell({ width: { size: columnWidths[column], type: 'dxa' }, ...options });
+  const row = (cells, index) =>
+    new TableRow({
+      children: cells.map(cell),
+      cantSplit: !cells.some(({ isLong }) => isLong),
+      ...(hasHeader && index === 0 && { tableHeader: true }),
+    });
+  return new Table({
+    width: { size: TEXT_WIDTH, type: 'dxa' },
+    layout: TableLayoutType.FIXED,
+    borders: TableBorders.NONE,
+    columnWidths,
+    margins,
+    rows: rows.map(row),
+  });
+}
+
+// Word cuts off a row that may not split and is taller than the page.
+const LONGEST_UNSPLIT_TEXT = 600;
+
+/** A table of data, whose heading row repeats on each page. */
+export function table({ headings, widths, rows }) {
+  const head = (text) => ({
+    children: [paragraph(new TextRun({ text, bold: true }), { style: 'Label', keepNext: true })],
+    ...fill(COLORS.page),
+    ...UNDERLINED,
+  });
+  const cell = (content) => ({
+    children: [paragraph(content, { style: 'Cell' })],
+    isLong: content.length > LONGEST_UNSPLIT_TEXT,
+    ...UNDERLINED,
+  });
+  return grid(widths, [headings.map(head), ...rows.map((row) => row.map(cell))], {
+    hasHeader: true,
+  });
+}
