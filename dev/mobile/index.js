@@ -1,0 +1,4 @@
+import { App } from '@toeboard/mobile/App.js';
+import { registerRootComponent } from 'expo';
+
+registerRootComponent(App);

@@ -1,0 +1,1 @@
+module.exports = require('@toeboard/mobile/metro.config.cjs');

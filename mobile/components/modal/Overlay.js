@@ -1,0 +1,71 @@
+import { useEffect, useState } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SPACE } from '../../styles/scales.js';
+import { themedStyles } from '../../styles/theme.js';
+
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+const RISE = { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== 'web' };
+
+/**
+ * A panel over the dimmed screen, at its foot or `centered`. It closes without an animation,
+ * because iOS cannot present a dialog or a picker while another modal is still leaving.
+ */
+export function Overlay({ label, centered, onClose, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(SPACE.xl));
+
+  useEffect(() => {
+    const rise = Animated.timing(translateY, RISE);
+    rise.start();
+    return rise.stop;
+  }, [translateY]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, centered && styles.centered, { paddingTop: insets.top + SPACE.xl }]}
+      >
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            centered ? styles.dialog : { paddingBottom: insets.bottom },
+            { transform: [{ translateY }] },
+          ]}
+        >
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  frame: { pointerEvents: 'box-none', flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centered: { justifyContent: 'center' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+  },
+  dialog: { width: '90%', maxWidth: 480, marginBottom: SPACE.xl, borderRadius: RADIUS.sheet },
+}));

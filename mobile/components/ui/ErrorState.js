@@ -1,0 +1,18 @@
+import { EmptyState } from './EmptyState.js';
+
+function describe({ code, message }) {
+  if (code === 'unreachable') {
+    return {
+      icon: 'cloud-offline-outline',
+      title: message,
+      message: 'This needs a connection. Check yours, then try again.',
+    };
+  }
+  if (code === 'not_found') return { icon: 'help-circle-outline', title: 'Not found', message };
+  return { icon: 'alert-circle-outline', title: "That didn't load", message };
+}
+
+export function ErrorState({ error, onRetry }) {
+  const retry = onRetry && { title: 'Retry', icon: 'refresh', onPress: onRetry };
+  return <EmptyState {...describe(error)} action={retry} />;
+}

@@ -1,0 +1,46 @@
+/** Every screen's name. Its address in a browser is listed with it under navigation/. */
+export const ROUTES = {
+  signIn: 'SignIn',
+  signUp: 'SignUp',
+  codeSignIn: 'CodeSignIn',
+  resetPassword: 'ResetPassword',
+  acceptInvite: 'AcceptInvite',
+
+  tabs: 'Tabs',
+  home: 'Home',
+  actions: 'Actions',
+  analytics: 'Analytics',
+  admin: 'Admin',
+  more: 'More',
+
+  newInspection: 'NewInspection',
+  inspectionDetails: 'InspectionDetails',
+  inspection: 'Inspection',
+  observation: 'Observation',
+  camera: 'Camera',
+  photo: 'Photo',
+  finish: 'Finish',
+  signatures: 'Signatures',
+  report: 'Report',
+  reportPreview: 'ReportPreview',
+
+  action: 'Action',
+  actionEditor: 'ActionEditor',
+
+  team: 'Team',
+  groups: 'Groups',
+  company: 'Company',
+  branding: 'Branding',
+  checklists: 'Checklists',
+  checklist: 'Checklist',
+  checklistUpload: 'ChecklistUpload',
+  schedules: 'Schedules',
+  integrations: 'Integrations',
+
+  plan: 'Plan',
+  sync: 'Sync',
+  support: 'Support',
+  profile: 'Profile',
+  changePassword: 'ChangePassword',
+  notFound: 'NotFound',
+};

@@ -1,0 +1,18 @@
+import { StyleSheet, View } from 'react-native';
+import { ROUTES } from '../constants/routes.js';
+import { layout, useIsWide } from '../styles/layout.js';
+import { SideBar } from './SideBar.js';
+
+/** What stays in place around the screens. */
+export function AppFrame({ state, navigation, children }) {
+  const isWide = useIsWide();
+  const isSignedIn = state.routeNames.includes(ROUTES.tabs);
+  return (
+    <View style={styles.frame}>
+      {isSignedIn && isWide && <SideBar state={state} navigation={navigation} />}
+      <View style={layout.fill}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, flexDirection: 'row' } });
