@@ -1,0 +1,18 @@
+import { readPlan, startTrial } from '../logic/plans.js';
+
+export const PLAN_ROUTES = [
+  {
+    method: 'get',
+    path: '/plan',
+    summary: "Read the company's plan and this month's usage",
+    access: 'user',
+    handle: ({ services, user }) => readPlan(services, user),
+  },
+  {
+    method: 'post',
+    path: '/plan/trial',
+    summary: "Start the company's one trial",
+    access: 'admin',
+    handle: ({ services, user }) => startTrial(services, user),
+  },
+];

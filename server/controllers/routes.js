@@ -1,0 +1,17 @@
+import { ACCOUNT_ROUTES } from './account.js';
+import { AUTH_ROUTES } from './auth.js';
+import { HEALTH_ROUTES } from './health.js';
+import { MEDIA_ROUTES } from './media.js';
+import { PLAN_ROUTES } from './plan.js';
+
+/**
+ * Every route under /api.
+ * @type {import('./api.js').Route[]}
+ */
+export const ROUTES = [
+  ...HEALTH_ROUTES,
+  ...AUTH_ROUTES,
+  ...ACCOUNT_ROUTES,
+  ...PLAN_ROUTES,
+  ...MEDIA_ROUTES,
+];

@@ -1,0 +1,5 @@
+import { ACCOUNT_JOBS } from './accounts.js';
+import { MAIL_JOBS } from './mail.js';
+
+/** @type {import('../services/jobQueue.js').Job[]} */
+export const JOBS = [...ACCOUNT_JOBS, ...MAIL_JOBS];

@@ -1,0 +1,3 @@
+import { deliverMail } from '../logic/mail.js';
+
+export const MAIL_JOBS = [{ name: 'mail', concurrency: 4, handle: deliverMail }];

@@ -1,0 +1,14 @@
+import { isRefusal } from '../services/mailer.js';
+
+/** Sends a mail, or each of an array, once `trx` commits. It is retried while the mail server is away. */
+export const queueMail = ({ jobs }, trx, mail) => jobs.queue(trx, 'mail', mail);
+
+/** Sends a mail from a job. A refusal is final, so it is logged and the job is not tried again. */
+export async function deliverMail({ mailer, log }, mail) {
+  try {
+    await mailer.send(mail);
+  } catch (err) {
+    if (!isRefusal(err)) throw err;
+    log.warn({ err }, 'The mail server refused a mail');
+  }
+}

@@ -1,0 +1,55 @@
+import { mediaKeyFor } from '@toeboard/core/media.js';
+import { Problem } from '@toeboard/core/problems.js';
+import { findMedia, insertMedia } from '../data/media.js';
+import { readImage } from './images.js';
+import { sha256Of } from './secrets.js';
+
+const smallCopyOf = (key) => `${key}.small`;
+
+function identify(companyId, bytes) {
+  const sha256 = sha256Of(bytes);
+  return { remoteKey: mediaKeyFor(companyId, sha256), sha256 };
+}
+
+/** The file is written before its row, so a row never names a file that is not there. */
+async function keep({ db, media, clock }, file, bytes) {
+  await media.write(mediaKeyFor(file.companyId, file.sha256), bytes);
+  await insertMedia(db, { ...file, bytes: bytes.length, createdAt: clock.now() });
+}
+
+/** Keeps a file that the server made, such as a report. */
+export async function storeFile(services, companyId, bytes, contentType) {
+  const stored = identify(companyId, bytes);
+  await keep(services, { companyId, sha256: stored.sha256, contentType }, bytes);
+  return stored;
+}
+
+/** Keeps an image and its small copy. The same bytes again cost nothing. */
+export async function uploadImage(services, { id: uploadedBy, companyId }, bytes) {
+  const { remoteKey, sha256 } = identify(companyId, bytes);
+  if (!(await findMedia(services.db, companyId, sha256))) {
+    const { smallCopy, ...image } = await readImage(bytes);
+    await services.media.write(smallCopyOf(remoteKey), smallCopy);
+    await keep(services, { companyId, sha256, uploadedBy, ...image }, bytes);
+  }
+  return { remoteKey, sha256 };
+}
+
+export const readFile = ({ media }, key) => media.read(key);
+
+export const readSmallCopy = ({ media }, companyId, sha256) =>
+  media.read(smallCopyOf(mediaKeyFor(companyId, sha256)));
+
+/**
+ * Where a file that the user may read is kept.
+ * @returns {Promise<{ path: string, contentType: string }>}
+ */
+export async function requireFile({ db, media }, user, { key, size }) {
+  const [companyId, sha256] = key.split('_');
+  const file = companyId === user.companyId && (await findMedia(db, companyId, sha256));
+  if (!file) throw new Problem('not_found');
+
+  return size === 'small' && file.width
+    ? { path: media.pathOf(smallCopyOf(key)), contentType: 'image/jpeg' }
+    : { path: media.pathOf(key), contentType: file.contentType };
+}

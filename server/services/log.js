@@ -1,0 +1,14 @@
+import pino from 'pino';
+
+// Errors carry what caused them: a row's values, a request's body, a mail. None of that is logged.
+const describeError = ({ name, code, message, stack, cause }) => ({
+  type: name,
+  code,
+  message,
+  stack,
+  cause: cause instanceof Error ? describeError(cause) : undefined,
+});
+
+/** JSON lines, on standard output unless a `destination` stream is given. */
+export const createLog = (level, destination) =>
+  pino({ level, serializers: { err: describeError } }, destination);

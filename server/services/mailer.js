@@ -1,0 +1,13 @@
+import nodemailer from 'nodemailer';
+
+// Shorter than a job may run, so that a silent mail server fails the job before it is handed out again.
+const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 45_000 };
+
+export function createMailer({ smtpUrl, mailFrom }) {
+  const transport = nodemailer.createTransport({ url: smtpUrl, ...TIMEOUTS }, { from: mailFrom });
+  return { send: (mail) => transport.sendMail(mail) };
+}
+
+/** Whether the mail server refused this recipient or this message for good. */
+export const isRefusal = (error) =>
+  error.responseCode >= 500 && ['EENVELOPE', 'EMESSAGE'].includes(error.code);
