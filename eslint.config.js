@@ -71,6 +71,18 @@ export default defineConfig([
     files: ['{server,dev,test,bench}/**', '*/test/**', '**/*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },
   },
+  {
+    files: ['{server,dev,test,bench}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.property.name="pluck"] > Literal[value=/[A-Z]\\w*$/]',
+          message: 'Knex plucks before columns are renamed: name this one in snake_case.',
+        },
+      ],
+    },
+  },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
   // Playwright hands fixtures a function named `use`, which is no React hook.
   { files: ['test/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },

@@ -1,5 +1,6 @@
 import { ACCOUNT_ROUTES } from './account.js';
 import { AUTH_ROUTES } from './auth.js';
+import { CHECKLIST_ROUTES } from './checklists.js';
 import { HEALTH_ROUTES } from './health.js';
 import { MEDIA_ROUTES } from './media.js';
 import { PLAN_ROUTES } from './plan.js';
@@ -13,5 +14,6 @@ export const ROUTES = [
   ...AUTH_ROUTES,
   ...ACCOUNT_ROUTES,
   ...PLAN_ROUTES,
+  ...CHECKLIST_ROUTES,
   ...MEDIA_ROUTES,
 ];

@@ -20,8 +20,8 @@ export const listUsers = (db, companyId) =>
   db('users').where({ companyId }).select(USER_COLUMNS).orderByRaw('lower(name), email');
 
 export async function findPasswordHash(db, email) {
-  const [hash] = await db('users').where({ email }).pluck('passwordHash');
-  return hash;
+  const user = await db('users').where({ email }).first('passwordHash');
+  return user?.passwordHash;
 }
 
 /** Gives nothing if the email address is taken. */

@@ -1,5 +1,8 @@
+import { loadBuiltInChecklists } from './builtInChecklists.js';
+
 /** Brings the database up to date. Running it again changes nothing. */
-export async function migrate({ db, jobs }, jobList) {
-  await db.migrate.latest();
-  await jobs.install(jobList);
+export async function migrate(services, jobs) {
+  await services.db.migrate.latest();
+  await services.jobs.install(jobs);
+  await loadBuiltInChecklists(services);
 }
