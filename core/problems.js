@@ -17,6 +17,8 @@ const CATALOGUE = {
   unavailable: [503, 'The server cannot do that right now. Please try again.'],
 };
 
+export const isProblemCode = (code) => Object.hasOwn(CATALOGUE, code);
+
 /** A refusal with a code for programs and a sentence for people. */
 export class Problem extends Error {
   /**

@@ -1,0 +1,41 @@
+import { counted } from '@toeboard/core/words.js';
+import { View } from 'react-native';
+import { useOnline } from '../../hooks/useOnline.js';
+import { useSync } from '../../hooks/useSync.js';
+import { useWorkspace } from '../../hooks/useWorkspace.js';
+import { layout } from '../../styles/layout.js';
+import { SPACE } from '../../styles/scales.js';
+import { themedStyles } from '../../styles/theme.js';
+import { Icon } from '../ui/Icon.js';
+import { Row } from '../ui/Row.js';
+import { Text } from '../ui/Text.js';
+
+function OfflineMessage() {
+  const { waitingCount } = useSync();
+  return waitingCount > 0
+    ? `Offline. ${counted(waitingCount, 'change')} saved on this device.`
+    : 'Offline. Showing what is on this device.';
+}
+
+/** @param {{ wide?: boolean }} props Lines up with a header that takes the whole width. */
+export function OfflineBanner({ wide }) {
+  const styles = useStyles();
+  const isSignedIn = Boolean(useWorkspace());
+  if (useOnline() || !isSignedIn) return null;
+
+  return (
+    <View role="status" style={styles.banner}>
+      <Row style={[styles.content, !wide && layout.readable]}>
+        <Icon name="cloud-offline-outline" size={20} color="warning" />
+        <Text variant="label" color="warning">
+          <OfflineMessage />
+        </Text>
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  banner: { backgroundColor: colors.warningTint },
+  content: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+}));

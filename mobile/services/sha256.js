@@ -1,0 +1,7 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+
+/** The hash of a file's bytes, in hex. The platform works it out, since a photo is large. */
+export async function sha256(bytes) {
+  const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
+  return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}

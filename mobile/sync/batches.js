@@ -1,0 +1,37 @@
+import { BOUNDS } from '@toeboard/core/bounds.js';
+import { isFinished } from '@toeboard/core/inspections/status.js';
+import { editedFieldsOf } from '@toeboard/core/records/content.js';
+import { takeWhile } from 'es-toolkit';
+
+// Well under the server's bound, so that a batch gets through a weak signal before it times out.
+const BATCH_BYTES = BOUNDS.pushBytes / 8;
+
+const wasReopenedThenDeleted = ({ record, serverRecord }) =>
+  record.type === 'inspection' &&
+  record.deleted &&
+  !isFinished(record) &&
+  isFinished(serverRecord ?? record);
+
+/** What a row sends: its one version, but for a deletion that needs its Reopen to go first. */
+export function wireRecordsOf(row) {
+  const { type, id, updatedAt, syncState } = row.record;
+  const baseUpdatedAt = row.baseUpdatedAt ?? null;
+  const latest = { type, id, updatedAt, baseUpdatedAt, syncState, ...editedFieldsOf(row.record) };
+  if (!wasReopenedThenDeleted(row)) return [latest];
+
+  const justBefore = new Date(Date.parse(updatedAt) - 1).toISOString();
+  return [{ ...latest, deleted: false, updatedAt: justBefore }, latest];
+}
+
+/** As many of the first rows as fit in one push, and always at least one. */
+export function firstBatchOf(rows) {
+  const encoder = new TextEncoder();
+  let count = 0;
+  let bytes = 0;
+  return takeWhile(rows, (row) => {
+    const records = wireRecordsOf(row);
+    count += records.length;
+    bytes += encoder.encode(JSON.stringify(records)).length;
+    return row === rows[0] || (count <= BOUNDS.pushRecords && bytes <= BATCH_BYTES);
+  });
+}

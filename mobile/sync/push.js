@@ -1,0 +1,84 @@
+import { BOUNDS } from '@toeboard/core/bounds.js';
+import { Problem } from '@toeboard/core/problems.js';
+import { haveSameContent } from '@toeboard/core/records/content.js';
+import { isRefusal } from '../api/errors.js';
+import { pushReply } from '../api/replies.js';
+import { outdateSummaries } from '../database/inspections.js';
+import { listWaiting } from '../database/outbox.js';
+import { findRows, inspectionIdsOf } from '../database/records.js';
+import { firstBatchOf, wireRecordsOf } from './batches.js';
+import { passRefusalsDown } from './refusals.js';
+import { failedRow, pulledRow, syncedRow } from './rows.js';
+import { putServerRows } from './serverVersions.js';
+
+/** @returns {Promise<Map<string, object>>} The server's last result for each record. */
+export async function postRows({ api, clock, deviceId }, rows) {
+  const records = rows.flatMap(wireRecordsOf);
+  const reply = pushReply(records.length);
+  const { results, serverTime } = await api.post('/sync', { deviceId, records }, { reply });
+  await clock.correct(serverTime);
+  return new Map(results.map((result) => [result.id, result]));
+}
+
+/** Narrows the refusal of a whole push down to its cause. Rows left with no result go again. */
+async function resultsFor(context, rows) {
+  try {
+    return await postRows(context, rows);
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    const ids = rows.map(({ record }) => record.id);
+    const culprits = ids.filter((id) => ids.length === 1 || error.details.ids?.includes(id));
+    if (culprits.length === 0) return resultsFor(context, rows.slice(0, rows.length / 2));
+    const { ids: _named, ...reason } = error.toJSON();
+    return new Map(culprits.map((id) => [id, { error: reason }]));
+  }
+}
+
+function afterRefusal(row, sent, { error, record }) {
+  const current = record ? pulledRow(row, record) : row;
+  if (row.record.updatedAt !== sent.updatedAt) return current;
+  if (!sent.deleted || !current.serverRecord) return failedRow(current, error);
+  return syncedRow(row, current.serverRecord, error);
+}
+
+function afterAcceptance(row, sent, { updatedAt, record = { ...sent, updatedAt } }) {
+  if (row.record.updatedAt === sent.updatedAt) return syncedRow(row, record);
+  // It was edited again meanwhile. That edit has seen what stands only if it is what was sent.
+  const baseUpdatedAt = haveSameContent(record, sent) ? updatedAt : row.baseUpdatedAt;
+  return { ...pulledRow(row, record), baseUpdatedAt };
+}
+
+async function storeResults(sql, batch, results) {
+  const current = await findRows(sql, [...results.keys()]);
+  const rows = batch
+    .filter(({ record }) => current.has(record.id))
+    .map(({ record: sent }) => {
+      const result = results.get(sent.id);
+      return (result.error ? afterRefusal : afterAcceptance)(current.get(sent.id), sent, result);
+    });
+  await putServerRows(sql, rows);
+  await outdateSummaries(sql, inspectionIdsOf(rows));
+}
+
+/** Sends every waiting record. What the server refuses is set aside, and the rest go on. */
+export async function push(context) {
+  const { db, events } = context;
+  let isBacklogLeft = true;
+  while (isBacklogLeft) {
+    const waiting = await db.write(async (sql) => {
+      await passRefusalsDown(sql);
+      return listWaiting(sql, BOUNDS.pushRecords + 1);
+    });
+    if (waiting.length === 0) return;
+
+    const batch = firstBatchOf(waiting);
+    const results = await resultsFor(context, batch);
+    await db.write((sql) => storeResults(sql, batch, results));
+
+    const outcomes = [...results.values()];
+    const { error } = outcomes.find((result) => result.error) ?? {};
+    if (error) events.emit('refusal', new Problem(error.code, error));
+    // A deletion that did not stand uncovers the unsent work beneath it.
+    isBacklogLeft = results.size < waiting.length || outcomes.some((result) => result.record);
+  }
+}

@@ -1,0 +1,94 @@
+import { stopAll } from '../utils/stopAll.js';
+import { backoffMs } from './backoff.js';
+
+const GATHER_EDITS_MS = 1000;
+const REFRESH_MS = 60_000;
+const LONGEST_BACKOFF_MS = 120_000;
+const LONGEST_HEALTH_WAIT_MS = 15_000;
+
+/**
+ * Notices when the API comes and goes. The network's own word is only ever a reason to ask.
+ * @returns {() => void} Stops watching.
+ */
+export function watchConnection(connection, { network, appState }) {
+  let timer;
+  let isStopped = false;
+
+  function askUntilAnswered(failureCount) {
+    clearTimeout(timer);
+    if (isStopped || connection.online.getState()) return;
+    timer = setTimeout(
+      () => connection.check().then(() => askUntilAnswered(failureCount + 1)),
+      backoffMs(failureCount, LONGEST_HEALTH_WAIT_MS),
+    );
+  }
+
+  const unsubscribe = stopAll([
+    connection.online.subscribe(() => askUntilAnswered(1)),
+    network.onChange(connection.check),
+    appState.onForeground(connection.check),
+  ]);
+  askUntilAnswered(1);
+
+  return () => {
+    isStopped = true;
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}
+
+/**
+ * Syncs at the start, soon after an edit, on coming back, and now and then; after a failure, only
+ * once its backoff has passed or the connection has returned.
+ * @returns {() => void} Stops syncing.
+ */
+export function keepInSync({ sync, events }, connection, { appState }) {
+  let failureCount = 0;
+  let refreshTimer = null;
+  let editTimer = null;
+
+  function refresh() {
+    clearTimeout(refreshTimer);
+    refreshTimer = null;
+    sync.now();
+  }
+
+  function sendSoon() {
+    editTimer ??= setTimeout(() => {
+      editTimer = null;
+      if (failureCount === 0) sync.sendWork();
+    }, GATHER_EDITS_MS);
+  }
+
+  function planNextPass(error) {
+    failureCount = error ? failureCount + 1 : 0;
+    if (error) {
+      clearTimeout(refreshTimer);
+      refreshTimer = setTimeout(refresh, backoffMs(failureCount, LONGEST_BACKOFF_MS));
+    }
+    refreshTimer ??= setTimeout(refresh, REFRESH_MS);
+  }
+
+  // A pass that finds the connection back must not start another, or it would skip its backoff.
+  function onConnectionChange(isOnline) {
+    if (!isOnline) return;
+    if (sync.state.getState().passCount === 0) refresh();
+    else failureCount = Math.min(failureCount, 2);
+  }
+
+  const unsubscribe = stopAll([
+    events.on('queued', sendSoon),
+    events.on('retried', sync.sendWork),
+    events.on('counted', refresh),
+    events.on('passEnded', planNextPass),
+    connection.online.subscribe(onConnectionChange),
+    appState.onForeground(refresh),
+  ]);
+  refresh();
+
+  return () => {
+    clearTimeout(refreshTimer);
+    clearTimeout(editTimer);
+    unsubscribe();
+  };
+}
