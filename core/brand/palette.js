@@ -20,3 +20,25 @@ export const PALETTE = {
   danger: '#C62828',
   dangerTint: '#FDE8E8',
 };
+
+/** The same colors for the app and pages in a dark theme. */
+export const DARK_PALETTE = {
+  page: '#0F1620',
+  card: '#1A2432',
+  line: '#2F3D4F',
+  fieldBorder: '#74849A',
+  text: '#EAF0F7',
+  muted: '#A3B1C4',
+  primary: '#74B0FF',
+  primaryTint: '#16304F',
+  success: '#69CE8C',
+  successTint: '#153424',
+  neutral: '#B0BCCC',
+  neutralTint: '#293546',
+  warning: '#F2C25B',
+  warningTint: '#3A2E11',
+  serious: '#FFA070',
+  seriousTint: '#422515',
+  danger: '#FF9090',
+  dangerTint: '#451E22',
+};

@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { defaultTitle } from '../actions/defaults.js';
 import { formatDate } from '../dates.js';
 import { listFindings } from '../inspections/findings.js';
 import { wasDeficient } from '../inspections/previousVisit.js';
@@ -34,7 +35,7 @@ export const citationOf = ({ standardCode, standardUrl }) => ({
 function describeAction({ action, observation, item }, { people, date }) {
   const assignee = people.find(({ id }) => id === action.assigneeId);
   return {
-    title: action.title || observation.recommendation || item?.question || 'Correct this finding',
+    title: action.title || defaultTitle({ observation, item }),
     responsible: action.responsibleParty || assignee?.name || 'Unassigned',
     due: action.dueDate ? formatDate(action.dueDate, date) : '',
     isClosed: action.status === 'closed',

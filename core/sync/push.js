@@ -1,4 +1,4 @@
-import { groupBy, sortBy, uniq } from 'es-toolkit';
+import { compact, groupBy, sortBy, uniq } from 'es-toolkit';
 import { invalidField, Problem } from '../problems.js';
 import { haveSameContent } from '../records/content.js';
 import { parentIdOf, RECORD_TYPES } from '../records/types.js';
@@ -38,9 +38,10 @@ class Push {
   #homes = new Map();
   #refusals = new Map();
 
-  constructor(known, author) {
+  constructor(known, author, sent) {
     this.known = known;
     this.author = author;
+    this.sent = sent;
     for (const [id, records] of known.inspections) {
       const { checklistId } = records.find((record) => record.id === id);
       const change = new InspectionChange(id, records, known.checklists.get(checklistId), author);
@@ -82,7 +83,10 @@ class Push {
     const { user, deviceId, now } = this.author;
     const merged = mergeRecord(stored, incoming, { deviceId, userId: user.id, now });
     const isNewVersion = merged.record.updatedAt !== stored?.updatedAt;
-    if (isNewVersion || merged.loser) checkEdit({ change, stored, record: incoming, people });
+    if (isNewVersion || merged.loser) {
+      const { sent } = this;
+      checkEdit({ change, stored, record: incoming, standing: merged.record, sent, people });
+    }
 
     if (isNewVersion) change.put(merged.record);
     else change.keep(merged.record);
@@ -130,7 +134,7 @@ function resultOf({ id, incoming }, { change, conflict, error }) {
  *   the results last, so that they tell of anything amended meanwhile.
  */
 export function applyPush(entries, known, author) {
-  const push = new Push(known, author);
+  const push = new Push(known, author, compact(entries.map((entry) => entry.incoming)));
   const unreadable = entries.filter((entry) => entry.error);
   const outcomes = new Map(
     [...unreadable, ...inWorkingOrder(entries)].map((entry) => [entry, push.apply(entry)]),

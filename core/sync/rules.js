@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit';
+import { reopenedWithReason } from '../actions/reopening.js';
 import { BOUNDS } from '../bounds.js';
 import { canSeeGroup } from '../inspections/access.js';
 import { isFinished } from '../inspections/status.js';
@@ -95,6 +96,7 @@ const RULES = [
   answerHasDerivedId,
   oneActionAnObservation,
   assigneeCanSeeIt,
+  reopenedWithReason,
   withinBounds,
 ];
 
@@ -104,6 +106,8 @@ const RULES = [
  * @param {import('./InspectionChange.js').InspectionChange} edit.change
  * @param {object | undefined} edit.stored The version that stands.
  * @param {object} edit.record The one that was sent.
+ * @param {object} edit.standing The one that would stand afterwards.
+ * @param {object[]} edit.sent Every record of the same push.
  * @param {object[]} edit.people The company's users.
  * @throws {Problem}
  */

@@ -1,4 +1,4 @@
-import { PALETTE } from '@toeboard/core/brand/palette.js';
+import { DARK_PALETTE, PALETTE } from '@toeboard/core/brand/palette.js';
 
 // A signature is drawn on paper and a photo is seen on black, whatever the theme.
 const IN_BOTH_THEMES = {
@@ -20,24 +20,7 @@ export const LIGHT_COLORS = {
 
 export const DARK_COLORS = {
   ...IN_BOTH_THEMES,
-  page: '#0F1620',
-  card: '#1A2432',
-  line: '#2F3D4F',
-  fieldBorder: '#74849A',
-  text: '#EAF0F7',
-  muted: '#A3B1C4',
-  primary: '#74B0FF',
-  primaryTint: '#16304F',
-  success: '#69CE8C',
-  successTint: '#153424',
-  neutral: '#B0BCCC',
-  neutralTint: '#293546',
-  warning: '#F2C25B',
-  warningTint: '#3A2E11',
-  serious: '#FFA070',
-  seriousTint: '#422515',
-  danger: '#FF9090',
-  dangerTint: '#451E22',
+  ...DARK_PALETTE,
   onTone: '#0F1620',
   track: '#2F3D4F',
   scrim: 'rgba(0, 0, 0, 0.7)',
