@@ -1,4 +1,4 @@
-import { registerRootComponent } from 'expo';
-import { App } from './App.js';
+import { createServices } from './services/createServices.js';
+import { startApp } from './startApp.js';
 
-registerRootComponent(App);
+startApp(createServices());

@@ -1,4 +1,4 @@
-import { App } from '@toeboard/mobile/App.js';
-import { registerRootComponent } from 'expo';
+import { createServices } from '@toeboard/mobile/services/createServices.js';
+import { startApp } from '@toeboard/mobile/startApp.js';
 
-registerRootComponent(App);
+startApp(createServices());

@@ -15,8 +15,10 @@ function showRefusal(form, error) {
 }
 
 /**
- * react-hook-form's `useForm`, checked by a zod schema, with one more method: `submit(save)` makes
- * a handler that shows what `save` throws beside the fields it names, or else in `FormError`.
+ * react-hook-form's `useForm`, checked by a zod schema, with two more methods:
+ * - `submit(save)` makes a handler that shows what `save` throws beside the fields it names, or
+ *   else in `FormError`.
+ * - `leadsTo(name)` gives the props of a text field whose return key moves on to that one.
  */
 export function useZodForm(schema, defaultValues) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
@@ -30,5 +32,11 @@ export function useZodForm(schema, defaultValues) {
       }
     });
 
-  return { ...form, submit };
+  const leadsTo = (name) => ({
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(name),
+  });
+
+  return { ...form, submit, leadsTo };
 }

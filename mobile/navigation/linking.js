@@ -1,4 +1,5 @@
 import { ROUTES } from '../constants/routes.js';
+import { SIGNED_OUT_SCREENS } from './accountScreens.js';
 import { SCREENS } from './screens.js';
 import { TABS } from './tabs.js';
 
@@ -9,7 +10,10 @@ export const LINKING = {
   config: {
     // Puts the tabs under a screen that was opened by its address, so that Back leads Home.
     initialRouteName: ROUTES.tabs,
-    screens: { [ROUTES.tabs]: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) },
+    screens: {
+      [ROUTES.tabs]: { screens: pathsOf(TABS) },
+      ...pathsOf([...SIGNED_OUT_SCREENS, ...SCREENS]),
+    },
   },
 };
 

@@ -1,5 +1,7 @@
 import { ROUTES } from '../constants/routes.js';
 import { NotFoundScreen } from '../screens/NotFoundScreen.js';
+import { ACCOUNT_SCREENS } from './accountScreens.js';
+import { SETUP_SCREENS } from './setupScreens.js';
 
 /**
  * @typedef {object} ScreenEntry
@@ -12,6 +14,8 @@ import { NotFoundScreen } from '../screens/NotFoundScreen.js';
 
 /** @type {ScreenEntry[]} What opens over the tabs. */
 export const SCREENS = [
+  ...SETUP_SCREENS,
+  ...ACCOUNT_SCREENS,
   // Any other address.
   { name: ROUTES.notFound, path: '*', component: NotFoundScreen },
 ];

@@ -1,4 +1,7 @@
+import { useSession } from '../hooks/useSession.js';
+
 /** The screens or tabs that the signed-in user may open. */
 export function usePermitted(entries) {
-  return entries.filter(({ adminOnly }) => !adminOnly);
+  const { user } = useSession();
+  return entries.filter(({ adminOnly }) => !adminOnly || user?.role === 'admin');
 }

@@ -3,6 +3,7 @@ import { API_URL } from '../config.js';
 import { appState } from './appState.js';
 import { background } from './background';
 import { files } from './files';
+import { location } from './location.js';
 import { network } from './network';
 import { sha256 } from './sha256.js';
 import { sqlite } from './sqlite';
@@ -17,6 +18,7 @@ export const createServices = () => ({
   files,
   tokenStore,
   network,
+  location,
   appState,
   background,
   sha256,

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
-const COLUMNS = ['id', 'companyId', 'title', 'sector', 'version', 'itemCount'];
+const COLUMNS = ['id', 'seriesId', 'companyId', 'title', 'sector', 'version', 'itemCount'];
 const CACHED_CHARACTERS = 20_000_000;
 
 // Every push scores against its checklist. A version never changes, so a copy cannot go stale.

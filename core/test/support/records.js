@@ -32,7 +32,13 @@ export function aChecklist(weights = [2, 2], fields = {}) {
     recommendation: 'Install a guardrail.',
     order: index + 1,
   }));
-  const about = { companyId: null, title: 'Edges', sector: 'Construction', version: 1 };
+  const about = {
+    seriesId: id,
+    companyId: null,
+    title: 'Edges',
+    sector: 'Construction',
+    version: 1,
+  };
   return { id, ...about, isCustom: false, itemCount: items.length, items, ...fields };
 }
 

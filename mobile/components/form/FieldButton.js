@@ -4,12 +4,12 @@ import { Touchable } from '../ui/Touchable.js';
 import { FieldIcon } from './FieldIcon.js';
 
 /** Looks like a field, shows its value as `text`, and opens something that chooses it. */
-export function FieldButton({ label, text, icon = 'chevron-down', invalid, onPress }) {
+export function FieldButton({ label, text, icon = 'chevron-down', invalid, ...props }) {
   const field = useFieldStyles();
   return (
     <Touchable
       aria-label={`${label}: ${text}`}
-      onPress={onPress}
+      {...props}
       style={[field.box, invalid && field.invalid]}
     >
       <Text style={[field.text, field.beforeEndSlot]}>{text}</Text>

@@ -6,7 +6,8 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 export function ListRow({ title, subtitle, icon, color, right, chevron = true, style, ...props }) {
-  const Surface = props.onPress ? Touchable : View;
+  const isPressable = Boolean(props.onPress ?? props.href);
+  const Surface = isPressable ? Touchable : View;
   return (
     <Surface {...props} style={[styles.row, style]}>
       {icon && <Icon name={icon} color={color ?? 'primary'} />}
@@ -21,7 +22,7 @@ export function ListRow({ title, subtitle, icon, color, right, chevron = true, s
         )}
       </View>
       {right}
-      {props.onPress && chevron && <Icon name="chevron-forward" size={18} />}
+      {isPressable && chevron && <Icon name="chevron-forward" size={18} />}
     </Surface>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { usePageTitle } from '../../hooks/usePageTitle.js';
 import { layout, useIsWide } from '../../styles/layout.js';
 import { goBack } from '../../utils/goBack.js';
+import { OfflineBanner } from '../sync/OfflineBanner.js';
 import { Footer } from './Footer.js';
 import { Page } from './Page.js';
 import { ScreenHeader } from './ScreenHeader.js';
@@ -41,6 +42,7 @@ export function Screen({
         wide={wide}
         onBack={onBack ?? (() => goBack(navigation))}
       />
+      <OfflineBanner wide={wide} />
       {scroll ? (
         <ScrollBody ref={scrollRef} wide={wide} onRefresh={onRefresh} refreshing={refreshing}>
           {children}

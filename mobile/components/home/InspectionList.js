@@ -1,0 +1,66 @@
+import { useCallback, useState } from 'react';
+import { useInspectionList } from '../../hooks/useInspectionList.js';
+import { useWorkspace } from '../../hooks/useWorkspace.js';
+import { ErrorState } from '../ui/ErrorState.js';
+import { List } from '../ui/List.js';
+import { LoadingState } from '../ui/LoadingState.js';
+import { Notice } from '../ui/Notice.js';
+import { InspectionCard } from './InspectionCard.js';
+import { InspectionMenu } from './InspectionMenu.js';
+import { NoInspections } from './NoInspections.js';
+import { ARCHIVED } from './StatusFilters.js';
+
+function ListEnd({ list, ...narrowing }) {
+  if (list.error) return <ErrorState error={list.error} onRetry={() => list.refetch()} />;
+  if (!list.data) return <LoadingState />;
+  if (list.isLoadingMore) return <LoadingState label="Looking for older inspections…" />;
+  return (
+    <>
+      {list.data.length === 0 && <NoInspections {...narrowing} />}
+      {list.olderError && (
+        <Notice
+          tone="neutral"
+          title="Older inspections could not be loaded"
+          message={list.olderError.message}
+          action={{ title: 'Try again', onPress: list.loadMore }}
+        />
+      )}
+    </>
+  );
+}
+
+/** `header` scrolls away with the list. */
+export function InspectionList({ filter, search, header }) {
+  const { sync } = useWorkspace();
+  const archived = filter === ARCHIVED;
+  const list = useInspectionList({ status: archived ? undefined : filter, search, archived });
+  const [menuFor, setMenuFor] = useState(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const renderItem = useCallback(
+    ({ item }) => <InspectionCard inspection={item} onMenu={setMenuFor} />,
+    [],
+  );
+
+  async function refresh() {
+    setIsRefreshing(true);
+    await sync.now();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <>
+      <List
+        key={filter}
+        data={list.data}
+        renderItem={renderItem}
+        onEndReached={list.loadMore}
+        onRefresh={refresh}
+        refreshing={isRefreshing}
+        ListHeaderComponent={header}
+        ListFooterComponent={<ListEnd list={list} filter={filter} search={search} />}
+      />
+      {menuFor && <InspectionMenu inspection={menuFor} onClose={() => setMenuFor(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { MenuCard } from '../../components/ui/MenuCard.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { useAccount } from '../../hooks/useAccount.js';
+import { ADMIN_MENU } from './adminMenu.js';
+
+export function AdminScreen() {
+  const { company } = useAccount();
+  return (
+    <Screen large title="Admin" subtitle={company.name}>
+      <MenuCard rows={ADMIN_MENU} />
+    </Screen>
+  );
+}
