@@ -19,6 +19,6 @@ export const actionsTable = ({ findings }, { badge }) => ({
 export const checklistTables = ({ checklist }, { badge, link }) =>
   checklist.map(({ name, items }) => ({
     headings: [name, 'Standard', 'Result'],
-    widths: [55, 29, 16],
+    widths: [59, 26, 15],
     rows: items.map(({ question, citation, result }) => [question, link(citation), badge(result)]),
   }));

@@ -19,9 +19,10 @@ export const DOCUMENT_STYLES = `
 }
 * { box-sizing: border-box; margin: 0; }
 html {
-  font: 10pt/1.45 ${FONTS};
+  font: 9.5pt/1.42 ${FONTS};
   /* Ligatures and alternate glyphs would be copied and searched as other characters in a PDF. */
   font-variant-ligatures: none;
+  text-rendering: geometricPrecision;
   color: ${text};
   overflow-wrap: anywhere;
   -webkit-text-size-adjust: 100%;

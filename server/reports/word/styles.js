@@ -37,9 +37,9 @@ export const STYLES = {
   default: {
     document: {
       run: { font: 'Arial', size: 20, color: COLORS.text, language: { value: 'en-US' } },
-      paragraph: { spacing: { after: 80, line: 271 } },
+      paragraph: { spacing: { after: 80, line: 271, lineRule: 'auto' } },
     },
-    title: heading(56, { spacing: { after: 100, line: 240 } }),
+    title: heading(56, { spacing: { after: 100, line: 240, lineRule: 'auto' } }),
     heading1: heading(30, {
       outlineLevel: 0,
       spacing: { before: 440, after: 220 },
@@ -54,7 +54,11 @@ export const STYLES = {
     style('Overline', { size: 23, color: COLORS.muted }, { spacing: { before: 760 } }),
     style('Subtitle', { size: 23 }, { spacing: { after: 440 } }),
     style('Figure', { size: 42, bold: true }, { spacing: { after: 0 } }),
-    style('Letter', { size: 22 }, { spacing: { before: 240, after: 0, line: 300 } }),
+    style(
+      'Letter',
+      { size: 22 },
+      { spacing: { before: 240, after: 0, line: 300, lineRule: 'auto' } },
+    ),
     style('Cell', {}, { spacing: { after: 0 } }),
     style('Label', { size: 18, color: COLORS.muted }, { spacing: { after: 0 } }),
     style('Note', { color: COLORS.muted }),
