@@ -7,7 +7,7 @@ import { ROUTES } from './controllers/routes.js';
 import { securityHeaders } from './controllers/securityHeaders.js';
 import { serveWebApp } from './controllers/webApp.js';
 
-export function createApp(services) {
+export function createApp(services, { webApp = serveWebApp() } = {}) {
   const app = express();
   app.set('trust proxy', services.config.trustProxy);
   // API replies are never cached, so hashing each one would be wasted. Static files keep their tags.
@@ -15,7 +15,7 @@ export function createApp(services) {
 
   app.use(logRequests(services.log), securityHeaders(), compression({ threshold: '32kb' }));
   app.use('/api', createApi(services, ROUTES));
-  app.use(serveWebApp());
+  app.use(webApp);
   app.use(notFound, answerErrors(services.log));
   return app;
 }

@@ -15,7 +15,12 @@ const cookieChoice = { useCookie: z.boolean().optional() };
 const tokenSchema = z.object({ refreshToken: z.string().nullish() });
 
 /** A route that answers with a session: its refresh token in the body or, if asked, in a cookie. */
-const sessionRoute = ({ body, open, wantsCookie = (input) => input.useCookie, ...route }) => ({
+export const sessionRoute = ({
+  body,
+  open,
+  wantsCookie = (input) => input.useCookie,
+  ...route
+}) => ({
   ...route,
   method: 'post',
   access: 'public',

@@ -1,7 +1,9 @@
 import { ACCOUNT_ROUTES } from './account.js';
 import { AUTH_ROUTES } from './auth.js';
 import { CHECKLIST_ROUTES } from './checklists.js';
+import { GROUP_ROUTES } from './groups.js';
 import { HEALTH_ROUTES } from './health.js';
+import { INVITATION_ROUTES } from './invitations.js';
 import { MEDIA_ROUTES } from './media.js';
 import { PLAN_ROUTES } from './plan.js';
 
@@ -13,6 +15,8 @@ export const ROUTES = [
   ...HEALTH_ROUTES,
   ...AUTH_ROUTES,
   ...ACCOUNT_ROUTES,
+  ...INVITATION_ROUTES,
+  ...GROUP_ROUTES,
   ...PLAN_ROUTES,
   ...CHECKLIST_ROUTES,
   ...MEDIA_ROUTES,

@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto';
+import { homedir } from 'node:os';
+import path from 'node:path';
+import { DATABASE_URL } from './databases.js';
+
+// Files must last as long as the database that names them, and that outlives a checkout.
+const MEDIA_DIR = path.join(homedir(), '.toeboard', new URL(DATABASE_URL).pathname);
+
+/** The server's settings under `npm run dev`. Mail can only ever go to the local inbox. */
+export const devSettings = ({ url, smtpUrl }) => ({
+  AUTH_SECRET: randomUUID(),
+  MAIL_FROM: 'Toeboard <reports@example.com>',
+  MEDIA_DIR,
+  SUPPORT_EMAIL: 'support@example.com',
+  SUPPORT_PHONE: '+1 202 555 0100',
+  LOG_LEVEL: 'warn',
+  ...process.env,
+  DATABASE_URL,
+  PUBLIC_URL: url,
+  SMTP_URL: smtpUrl,
+});
