@@ -1,3 +1,5 @@
+import { RECORD_COLUMNS, toRecord } from './records.js';
+
 /**
  * @typedef {object} Visit How an inspection was set up, which the next one there can copy.
  * @property {string} siteName
@@ -21,3 +23,11 @@ export const listLastVisits = (sql) =>
      WHERE user_id = $user AND type = 'inspection' AND live
      GROUP BY site_key ORDER BY startedAt DESC`,
   );
+
+export async function listInspectionsAt(sql, siteKey) {
+  const found = await sql.all(
+    `SELECT ${RECORD_COLUMNS} FROM records WHERE user_id = $user AND site_key = $siteKey AND live`,
+    { siteKey },
+  );
+  return found.map(toRecord);
+}

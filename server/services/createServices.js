@@ -4,6 +4,7 @@ import { createJobQueue } from './jobQueue.js';
 import { createLog } from './log.js';
 import { createMailer } from './mailer.js';
 import { createMediaStore } from './mediaStore.js';
+import { createPrinter } from './printer.js';
 
 /** Everything that the logic is handed. Nothing connects until it is first used. */
 export function createServices(config, { log = createLog(config.logLevel), ...given } = {}) {
@@ -15,12 +16,14 @@ export function createServices(config, { log = createLog(config.logLevel), ...gi
     jobs: createJobQueue(config.databaseUrl, log),
     mailer: createMailer(config),
     media: createMediaStore(config.mediaDir),
+    printer: createPrinter({ executablePath: config.chromiumPath, log }),
     ...given,
   };
 }
 
 /** Lets running jobs finish, then lets go of what they use. */
-export async function closeServices({ jobs, db }) {
+export async function closeServices({ jobs, printer, db }) {
   await jobs.stop();
+  await printer.close();
   await db.destroy();
 }
