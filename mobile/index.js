@@ -1,4 +1,7 @@
 import { createServices } from './services/createServices.js';
+import { keepOfflineCopy } from './services/offlineCopy';
 import { startApp } from './startApp.js';
 
-startApp(createServices());
+const services = createServices();
+startApp(services);
+keepOfflineCopy().catch(services.log);

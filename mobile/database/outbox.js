@@ -25,11 +25,17 @@ async function listUnsettledWhere(sql, condition, params) {
 export const listUnsettled = (sql, inspectionIds) =>
   listUnsettledWhere(sql, `inspection_id IN ${each('$inspectionIds')}`, { inspectionIds });
 
-/** Parents first; among one type, deletions first, since they make room under a limit. */
+/**
+ * Parents first, and an action's history right behind it. Among one type, deletions go first,
+ * since they make room under a limit.
+ */
 export const listWaiting = (sql, limit) =>
   listUnsettledWhere(
     sql,
-    `${IS_WAITING} ORDER BY instr($types, json_quote(type)), live, rowid LIMIT $limit`,
+    `${IS_WAITING}
+     ORDER BY CASE type WHEN 'correctiveAction' THEN id WHEN 'actionEvent' THEN parent_id END,
+       instr($types, json_quote(type)), live, rowid
+     LIMIT $limit`,
     { types: Object.keys(RECORD_TYPES), limit },
   );
 

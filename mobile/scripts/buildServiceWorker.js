@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
 
-const BUILD = path.join(import.meta.dirname, '../dist');
+const BUILD = process.argv[2];
 
 const { warnings } = await generateSW({
   globDirectory: BUILD,

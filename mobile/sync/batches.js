@@ -1,7 +1,7 @@
 import { BOUNDS } from '@toeboard/core/bounds.js';
 import { isFinished } from '@toeboard/core/inspections/status.js';
 import { editedFieldsOf } from '@toeboard/core/records/content.js';
-import { takeWhile } from 'es-toolkit';
+import { groupBy, takeWhile } from 'es-toolkit';
 
 // Well under the server's bound, so that a batch gets through a weak signal before it times out.
 const BATCH_BYTES = BOUNDS.pushBytes / 8;
@@ -23,15 +23,27 @@ export function wireRecordsOf(row) {
   return [{ ...latest, deleted: false, updatedAt: justBefore }, latest];
 }
 
+/** The server writes its own history for a change to an action that comes without any. */
+const inseparable = (rows) =>
+  Object.values(groupBy(rows, ({ record }) => record.actionId ?? record.id));
+
 /** As many of the first rows as fit in one push, and always at least one. */
 export function firstBatchOf(rows) {
   const encoder = new TextEncoder();
   let count = 0;
   let bytes = 0;
-  return takeWhile(rows, (row) => {
+  const fitting = takeWhile(rows, (row) => {
     const records = wireRecordsOf(row);
     count += records.length;
     bytes += encoder.encode(JSON.stringify(records)).length;
     return row === rows[0] || (count <= BOUNDS.pushRecords && bytes <= BATCH_BYTES);
   });
+  return cutAfter(fitting.length, rows);
+}
+
+/** The first `count` rows, or fewer where that would part an action from its history. */
+export function cutAfter(count, rows) {
+  const kept = new Set(rows.slice(0, count));
+  const whole = inseparable(rows).filter((group) => kept.has(group.at(-1)));
+  return whole.length > 0 ? whole.flat() : [...kept];
 }

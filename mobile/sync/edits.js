@@ -4,8 +4,8 @@ import { parentIdOf, RECORD_TYPES } from '@toeboard/core/records/types.js';
 import { nextVersion } from '@toeboard/core/sync/merge.js';
 import { refusal } from '@toeboard/core/sync/refusals.js';
 import { checkIdentity } from '@toeboard/core/sync/rules.js';
-import { initialServerFields } from '@toeboard/core/sync/serverFields.js';
-import { compact, isUndefined, omitBy, sortBy } from 'es-toolkit';
+import { initialServerFields, SERVER_FIELDS } from '@toeboard/core/sync/serverFields.js';
+import { compact, isUndefined, omitBy, pick, sortBy } from 'es-toolkit';
 import { outdateSummaries } from '../database/inspections.js';
 import { findRows, inspectionIdsOf, putRows } from '../database/records.js';
 import { retryRefused } from './refusals.js';
@@ -25,7 +25,9 @@ function contentAfter(stored, edit, { user, now }) {
   const fields = { ...start, ...omitBy(edit, isUndefined), updatedAt: now };
   const { baseUpdatedAt, ...parsed } = parseRecord(fields);
   if (stored) checkIdentity(stored, parsed);
-  return { ...initialServerFields(edit.type, user), ...stored, ...parsed };
+  // An edit may foretell a field of the server's, such as who closed an action, to show offline.
+  const foretold = pick(fields, SERVER_FIELDS[edit.type]);
+  return { ...initialServerFields(edit.type, user), ...stored, ...foretold, ...parsed };
 }
 
 /**

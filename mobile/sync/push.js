@@ -6,7 +6,7 @@ import { pushReply } from '../api/replies.js';
 import { outdateSummaries } from '../database/inspections.js';
 import { listWaiting } from '../database/outbox.js';
 import { findRows, inspectionIdsOf } from '../database/records.js';
-import { firstBatchOf, wireRecordsOf } from './batches.js';
+import { cutAfter, firstBatchOf, wireRecordsOf } from './batches.js';
 import { passRefusalsDown } from './refusals.js';
 import { failedRow, pulledRow, syncedRow } from './rows.js';
 import { putServerRows } from './serverVersions.js';
@@ -28,7 +28,7 @@ async function resultsFor(context, rows) {
     if (!isRefusal(error)) throw error;
     const ids = rows.map(({ record }) => record.id);
     const culprits = ids.filter((id) => ids.length === 1 || error.details.ids?.includes(id));
-    if (culprits.length === 0) return resultsFor(context, rows.slice(0, rows.length / 2));
+    if (culprits.length === 0) return resultsFor(context, cutAfter(rows.length / 2, rows));
     const { ids: _named, ...reason } = error.toJSON();
     return new Map(culprits.map((id) => [id, { error: reason }]));
   }

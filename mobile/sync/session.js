@@ -4,6 +4,7 @@ import { callAuth, createCredentials } from '../api/credentials.js';
 import { isOutOfReach } from '../api/errors.js';
 import { grantReply } from '../api/replies.js';
 import { readValue, writeValue } from '../database/values.js';
+import { countWork } from './status.js';
 import { openWorkspace } from './workspace.js';
 
 /** Who is signed in. A restart opens their work without asking the server; leaving never drops it. */
@@ -11,22 +12,33 @@ export async function openSession(device, db) {
   const { connection, services } = device;
   const { tokenStore } = services;
   const line = { connection, tokenStore };
-  const state = createStore(() => ({ workspace: null, expiredEmail: null }));
+  const state = createStore(() => ({ workspace: null, expired: null }));
   const remember = (session) => db.write((sql) => writeValue(sql, 'session', session));
   const recall = async () => (await db.read((sql) => readValue(sql, 'session'))) ?? {};
   let credentials = null;
   let revocation = null;
 
-  async function leave({ expiredEmail = null, isRevocationOwed = false }) {
+  /** How many changes the server does not have. */
+  async function countUnsent() {
+    const { waitingCount, failedCount } = await state.getState().workspace.db.read(countWork);
+    return waitingCount + failedCount;
+  }
+
+  async function leave({ expired = null, isRevocationOwed = false }) {
     await remember({ isRevocationOwed });
     credentials.end();
     await tokenStore.clear();
-    state.setState({ workspace: null, expiredEmail });
+    state.setState({ workspace: null, expired });
+  }
+
+  async function onExpired() {
+    const { workspace } = state.getState();
+    if (!workspace) return;
+    const { email } = workspace.account.state.getState().user;
+    await leave({ expired: { email, unsentCount: await countUnsent() } });
   }
 
   function workspaceFor(userId, accessToken) {
-    const onExpired = () =>
-      leave({ expiredEmail: state.getState().workspace?.account.state.getState().user.email });
     credentials?.end();
     credentials = createCredentials({ ...line, userId, accessToken, onExpired });
     return openWorkspace(device, userId, createApi(credentials.send));
@@ -39,7 +51,7 @@ export async function openSession(device, db) {
     await tokenStore.write(refreshToken);
     const workspace = await workspaceFor(user.id, accessToken);
     await remember({ userId: user.id });
-    state.setState({ workspace, expiredEmail: null });
+    state.setState({ workspace, expired: null });
   };
 
   async function revoke(refreshToken) {
@@ -59,6 +71,7 @@ export async function openSession(device, db) {
 
   return {
     state,
+    countUnsent,
     signUp: enterThrough('/auth/signup'),
     signIn: enterThrough('/auth/signin'),
     acceptInvite: enterThrough('/auth/accept'),

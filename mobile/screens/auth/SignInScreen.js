@@ -1,4 +1,5 @@
 import { passwordSignInSchema } from '@toeboard/core/accounts/schemas.js';
+import { counted } from '@toeboard/core/words.js';
 import { AuthScreen } from '../../components/auth/AuthScreen.js';
 import { EmailField } from '../../components/auth/EmailField.js';
 import { FormError } from '../../components/form/FormError.js';
@@ -12,9 +13,14 @@ import { ROUTES } from '../../constants/routes.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useZodForm } from '../../hooks/useZodForm.js';
 
+const adviceOn = ({ unsentCount }) =>
+  unsentCount > 0
+    ? `Sign in again to back up ${counted(unsentCount, 'change')} saved on this device.`
+    : 'Sign in again to carry on.';
+
 export function SignInScreen({ navigation }) {
-  const { signIn, expiredEmail } = useSession();
-  const form = useZodForm(passwordSignInSchema, { email: expiredEmail ?? '', password: '' });
+  const { signIn, expired } = useSession();
+  const form = useZodForm(passwordSignInSchema, { email: expired?.email ?? '', password: '' });
   const { control } = form;
   const submit = form.submit(signIn);
 
@@ -33,12 +39,7 @@ export function SignInScreen({ navigation }) {
         </>
       }
     >
-      {Boolean(expiredEmail) && (
-        <Notice
-          title="You were signed out"
-          message="Sign in again to carry on. Your work is still on this device."
-        />
-      )}
+      {expired && <Notice title="You were signed out" message={adviceOn(expired)} />}
       <EmailField control={control} {...form.leadsTo('password')} />
       <PasswordField control={control} name="password" label="Password" onSubmitEditing={submit} />
       <FormError control={control} onRetry={submit} />
