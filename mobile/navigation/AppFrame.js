@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { InterruptedPick } from '../components/photo/InterruptedPick.js';
 import { ROUTES } from '../constants/routes.js';
 import { layout, useIsWide } from '../styles/layout.js';
 import { SideBar } from './SideBar.js';
@@ -11,6 +12,7 @@ export function AppFrame({ state, navigation, children }) {
     <View style={styles.frame}>
       {isSignedIn && isWide && <SideBar state={state} navigation={navigation} />}
       <View style={layout.fill}>{children}</View>
+      {isSignedIn && <InterruptedPick />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { ROUTES } from '../constants/routes.js';
 import { NotFoundScreen } from '../screens/NotFoundScreen.js';
 import { ACCOUNT_SCREENS } from './accountScreens.js';
 import { SETUP_SCREENS } from './setupScreens.js';
+import { WALK_SCREENS } from './walkScreens.js';
 
 /**
  * @typedef {object} ScreenEntry
@@ -15,6 +16,7 @@ import { SETUP_SCREENS } from './setupScreens.js';
 /** @type {ScreenEntry[]} What opens over the tabs. */
 export const SCREENS = [
   ...SETUP_SCREENS,
+  ...WALK_SCREENS,
   ...ACCOUNT_SCREENS,
   // Any other address.
   { name: ROUTES.notFound, path: '*', component: NotFoundScreen },

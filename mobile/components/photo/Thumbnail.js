@@ -1,0 +1,39 @@
+import { ActivityIndicator, View } from 'react-native';
+import { usePhotoUri } from '../../hooks/usePhotos.js';
+import { RADIUS } from '../../styles/scales.js';
+import { themedStyles, useTheme } from '../../styles/theme.js';
+import { Icon } from '../ui/Icon.js';
+import { MarkedPhoto } from './MarkedPhoto.js';
+
+/** Four of these fit across a phone. */
+export const TILE_SIZE = 83;
+
+/** The middle of a photo, as a square. With no `photo` it stands for one that is on its way. */
+export function Thumbnail({ photo, size = TILE_SIZE }) {
+  const styles = useStyles();
+  const colors = useTheme();
+  const { data: uri, error } = usePhotoUri(photo?.sha256 ?? null, { small: true });
+
+  function covering({ width, height }) {
+    const scale = size / Math.min(width, height);
+    return { width: width * scale, height: height * scale };
+  }
+
+  return (
+    <View style={[styles.frame, { width: size, height: size }]}>
+      {uri && <MarkedPhoto uri={uri} marks={photo.marks} markWidth={1.5} sizeFor={covering} />}
+      {!uri && error && <Icon name="cloud-offline-outline" />}
+      {!uri && !error && <ActivityIndicator aria-label="Loading photo" color={colors.muted} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.track,
+  },
+}));

@@ -1,0 +1,24 @@
+import { Button } from '../ui/Button.js';
+import { FilterChips } from './FilterChips.js';
+import { SectionList } from './SectionList.js';
+
+/** The ways around an inspection: the side pane of a tablet, and a sheet on a phone. */
+export function RunOutline({ view, place, onOpenDetails, onChosen }) {
+  const choosing = (action) => (choice) => {
+    onChosen?.();
+    action(choice);
+  };
+
+  return (
+    <>
+      <FilterChips value={view.filter} onChoose={choosing(view.chooseFilter)} />
+      <SectionList current={place.section} onChoose={choosing(place.jumpTo)} />
+      <Button
+        variant="secondary"
+        icon="information-circle-outline"
+        title="Inspection details"
+        onPress={choosing(onOpenDetails)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { formatScore } from '@toeboard/core/inspections/score.js';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../ui/Text.js';
+
+export function Score({ score }) {
+  const figure = formatScore(score);
+  return (
+    <View accessible role="group" aria-label={`Score ${figure}`} style={styles.score}>
+      <Text variant="figure">{figure}</Text>
+      <Text variant="caption" color="muted">
+        Score
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ score: { alignItems: 'flex-end' } });

@@ -1,0 +1,74 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useRun } from '../../hooks/useRun.js';
+import { layout } from '../../styles/layout.js';
+import { RADIUS, SPACE, TARGET } from '../../styles/scales.js';
+import { themedStyles } from '../../styles/theme.js';
+import { GENERAL_SECTION, unansweredIn } from '../../utils/checklistRows.js';
+import { Badge } from '../ui/Badge.js';
+import { ProgressBar } from '../ui/ProgressBar.js';
+import { Row } from '../ui/Row.js';
+import { Text } from '../ui/Text.js';
+import { Touchable } from '../ui/Touchable.js';
+
+const SectionProgress = memo(function SectionProgress({ name, answered, deficient, total }) {
+  return (
+    <>
+      <Row>
+        <Text variant="strong" style={layout.fill}>
+          {name}
+        </Text>
+        {deficient > 0 && <Badge tone="danger" icon="warning-outline" label={deficient} />}
+        {total > 0 && <Text variant="detail" color="muted">{`${answered} of ${total}`}</Text>}
+      </Row>
+      {total > 0 && (
+        <ProgressBar
+          label={name}
+          value={answered}
+          max={total}
+          tone={answered === total ? 'success' : 'primary'}
+        />
+      )}
+    </>
+  );
+});
+
+/** Every section with its progress. Choosing one jumps to it. */
+export function SectionList({ current, onChoose }) {
+  const styles = useStyles();
+  const { sections, results, hasGeneral } = useRun();
+
+  return (
+    <View role="group" aria-label="Sections" style={styles.list}>
+      {(hasGeneral ? [...sections, GENERAL_SECTION] : sections).map((section, index) => {
+        const { name, items } = section;
+        const total = items.length;
+        const answered = total - unansweredIn(section, results).length;
+        const deficient = items.filter(({ id }) => results.get(id) === 'deficient').length;
+        return (
+          <Touchable
+            key={index}
+            aria-label={total ? `${name}, ${answered} of ${total}, ${deficient} deficient` : name}
+            aria-current={section === current}
+            onPress={() => onChoose(section)}
+            style={[styles.section, section === current && styles.current]}
+          >
+            <SectionProgress name={name} answered={answered} deficient={deficient} total={total} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  list: { marginHorizontal: -SPACE.sm },
+  section: {
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    minHeight: TARGET.button,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.control,
+  },
+  current: { backgroundColor: colors.primaryTint },
+}));

@@ -1,0 +1,44 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { showErrorToast } from '../services/toast.js';
+import { useRecords } from './useRecords.js';
+import { useServices } from './useServices.js';
+import { useStoreImage } from './useStoreImage.js';
+
+const mutationKey = ['addPhoto'];
+// Each one is decoded whole, so a large pick must go one at a time.
+const ONE_AT_A_TIME = { id: 'addPhoto' };
+
+/** Every photo of an observation is added here. The work goes on after its screen has closed. */
+export function useAddPhotos() {
+  const { newId } = useServices();
+  const { save } = useRecords();
+  const storeImage = useStoreImage();
+  const [error, setError] = useState(null);
+
+  const { mutate } = useMutation({
+    mutationKey,
+    scope: ONE_AT_A_TIME,
+    async mutationFn({ observationId, uri }) {
+      await save({ type: 'photo', id: newId(), observationId, sha256: await storeImage(uri) });
+    },
+    onError(failure) {
+      setError(failure);
+      showErrorToast(failure);
+    },
+  });
+
+  function addPhotos(observationId, uris) {
+    setError(null);
+    for (const uri of uris) mutate({ observationId, uri });
+  }
+
+  return { addPhotos, error };
+}
+
+/** How many of an observation's photos are still being resized and stored. */
+export const useArrivingPhotoCount = (observationId) =>
+  useIsMutating({
+    mutationKey,
+    predicate: ({ state }) => state.variables.observationId === observationId,
+  });

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { useRecords } from './useRecords.js';
+
+/**
+ * Saves a record at every change. What was entered stays on screen as entered, also when the
+ * save is refused, and goes along with the next one.
+ * @param {object} record As stored, or as it would start.
+ * @returns {{ values: object, change: (fields?: object) => Promise<boolean>, hasFailed: boolean }}
+ */
+export function useAutosave(record) {
+  const { save } = useRecords();
+  const [entered, setEntered] = useState({});
+  const [hasFailed, setHasFailed] = useState(false);
+  const values = { ...record, ...entered };
+
+  async function change(fields) {
+    setEntered((earlier) => ({ ...earlier, ...fields }));
+    const isSaved = await save({ ...values, ...fields });
+    setHasFailed(!isSaved);
+    return isSaved;
+  }
+
+  return { values, change, hasFailed };
+}

@@ -1,0 +1,34 @@
+import { useMemo, useState } from 'react';
+import { checklistRows, FILTERS } from '../utils/checklistRows.js';
+import { matchesSearch } from '../utils/matchesSearch.js';
+
+const UNFILTERED = { name: 'all', itemIds: null };
+
+/**
+ * The rows of a checklist, narrowed by a search and a filter. A filter takes its items when it is
+ * chosen, so that answering one never slides the next under the thumb.
+ */
+export function useChecklistView({ items, sections, results, hasGeneral }) {
+  const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState(UNFILTERED);
+  const isNarrowed = search.trim() !== '' || filter !== UNFILTERED;
+
+  const rows = useMemo(() => {
+    if (!isNarrowed) return checklistRows(sections, { hasGeneral });
+    const isShown = ({ id, question, standardCode, section }) =>
+      (filter.itemIds?.has(id) ?? true) && matchesSearch(search, question, standardCode, section);
+    return checklistRows(sections, { isShown });
+  }, [sections, hasGeneral, isNarrowed, filter, search]);
+
+  function chooseFilter(name) {
+    const kept = items.filter(({ id }) => FILTERS[name].keeps(results.get(id)));
+    setFilter(name === 'all' ? UNFILTERED : { name, itemIds: new Set(kept.map(({ id }) => id)) });
+  }
+
+  function showAll() {
+    setSearch('');
+    setFilter(UNFILTERED);
+  }
+
+  return { rows, search, setSearch, filter: filter.name, chooseFilter, isNarrowed, showAll };
+}
