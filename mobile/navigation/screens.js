@@ -2,6 +2,7 @@ import { ROUTES } from '../constants/routes.js';
 import { NotFoundScreen } from '../screens/NotFoundScreen.js';
 import { ACCOUNT_SCREENS } from './accountScreens.js';
 import { SETUP_SCREENS } from './setupScreens.js';
+import { SYNC_SCREENS } from './syncScreens.js';
 import { WALK_SCREENS } from './walkScreens.js';
 
 /**
@@ -18,6 +19,7 @@ export const SCREENS = [
   ...SETUP_SCREENS,
   ...WALK_SCREENS,
   ...ACCOUNT_SCREENS,
+  ...SYNC_SCREENS,
   // Any other address.
   { name: ROUTES.notFound, path: '*', component: NotFoundScreen },
 ];

@@ -2,6 +2,12 @@ import { ROUTES } from '../../constants/routes.js';
 
 export const MORE_MENU = [
   {
+    route: ROUTES.sync,
+    title: 'Sync',
+    subtitle: 'Backup, waiting work and conflicts',
+    icon: 'cloud-done-outline',
+  },
+  {
     route: ROUTES.support,
     title: 'Support',
     subtitle: 'Call or email us',
