@@ -3,9 +3,11 @@ import { AUTH_ROUTES } from './auth.js';
 import { CHECKLIST_ROUTES } from './checklists.js';
 import { GROUP_ROUTES } from './groups.js';
 import { HEALTH_ROUTES } from './health.js';
+import { INSPECTION_ROUTES } from './inspections.js';
 import { INVITATION_ROUTES } from './invitations.js';
 import { MEDIA_ROUTES } from './media.js';
 import { PLAN_ROUTES } from './plan.js';
+import { SYNC_ROUTES } from './sync.js';
 
 /**
  * Every route under /api.
@@ -19,5 +21,7 @@ export const ROUTES = [
   ...GROUP_ROUTES,
   ...PLAN_ROUTES,
   ...CHECKLIST_ROUTES,
+  ...SYNC_ROUTES,
   ...MEDIA_ROUTES,
+  ...INSPECTION_ROUTES,
 ];

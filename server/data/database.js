@@ -12,7 +12,9 @@ setTypeParser(builtins.INT8, Number);
 setTypeParser(builtins.NUMERIC, Number);
 
 // Unlike the usual case converters, these keep `sha256` whole.
-const toColumn = memoize((name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
+export const toColumn = memoize((name) =>
+  name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
+);
 const toField = memoize((name) => name.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()));
 
 function withFieldNames(row) {

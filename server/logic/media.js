@@ -1,6 +1,7 @@
 import { mediaKeyFor } from '@toeboard/core/media.js';
 import { Problem } from '@toeboard/core/problems.js';
 import { findMedia, insertMedia } from '../data/media.js';
+import { canReadFile, linkUpload } from './attachments.js';
 import { readImage } from './images.js';
 import { sha256Of } from './secrets.js';
 
@@ -32,6 +33,7 @@ export async function uploadImage(services, { id: uploadedBy, companyId }, bytes
     await services.media.write(smallCopyOf(remoteKey), smallCopy);
     await keep(services, { companyId, sha256, uploadedBy, ...image }, bytes);
   }
+  await linkUpload(services, companyId, sha256);
   return { remoteKey, sha256 };
 }
 
@@ -47,7 +49,7 @@ export const readSmallCopy = ({ media }, companyId, sha256) =>
 export async function requireFile({ db, media }, user, { key, size }) {
   const [companyId, sha256] = key.split('_');
   const file = companyId === user.companyId && (await findMedia(db, companyId, sha256));
-  if (!file) throw new Problem('not_found');
+  if (!file || !(await canReadFile(db, user, file))) throw new Problem('not_found');
 
   return size === 'small' && file.width
     ? { path: media.pathOf(smallCopyOf(key)), contentType: 'image/jpeg' }

@@ -1,0 +1,42 @@
+import { looseName } from '@toeboard/core/inspections/sites.js';
+import { INSPECTIONS, selectRecords } from './recordTables.js';
+
+/** Narrows a query on `inspections` to the user's company and groups, deleted ones included. */
+export const withinReachOf = (user) => (query) => {
+  query.where('inspections.companyId', user.companyId);
+  if (user.role !== 'admin') query.whereIn('inspections.groupId', user.groupIds);
+};
+
+/** Narrows a query on `inspections` to those that the user can see. */
+export const visibleTo = (user) => (query) =>
+  query.modify(withinReachOf(user)).where('inspections.deleted', false);
+
+export const findInspection = (db, user, id) =>
+  selectRecords(db, INSPECTIONS).modify(visibleTo(user)).where({ id }).first();
+
+/**
+ * Orders by a moment and then id, and goes on from where the page before ended.
+ * @param {{ afterTime?: string, afterId?: string }} place
+ */
+export const pageBy =
+  (column, direction, { afterTime, afterId }) =>
+  (query) => {
+    query.orderBy(column, direction).orderBy('id', direction);
+    if (!afterId) return;
+    const beyond = direction === 'asc' ? '>' : '<';
+    query.whereRaw(`(??, id) ${beyond} (?, ?)`, [column, afterTime, afterId]);
+  };
+
+/** Newest first. Each word of `search` must be in the site, the client or the inspector's name. */
+export function searchInspections(db, user, { search = '', status, archived, ...place }, limit) {
+  const query = selectRecords(db, INSPECTIONS)
+    .modify(visibleTo(user))
+    .modify(pageBy('startedAt', 'desc', place))
+    .limit(limit);
+  if (status) query.where({ status });
+  if (archived !== undefined) query.where('archivedAt', archived ? 'is not' : 'is', null);
+  for (const word of search.match(/\S+/g) ?? []) {
+    query.whereRaw(`strpos(site_key || ' ' || lower(inspector_name), ?) > 0`, [looseName(word)]);
+  }
+  return query;
+}

@@ -1,0 +1,54 @@
+import { canSeeGroup, canSeeInspection } from '@toeboard/core/inspections/access.js';
+import { parentIdOf } from '@toeboard/core/records/types.js';
+import { applyPush } from '@toeboard/core/sync/push.js';
+import { readPush } from '@toeboard/core/sync/wire.js';
+import { compact, isSubset, partition, uniq } from 'es-toolkit';
+import { findChecklists } from '../data/checklists.js';
+import { insertConflictCopies } from '../data/conflictCopies.js';
+import { listGroups } from '../data/groups.js';
+import { findRecords, locateRecords } from '../data/records.js';
+import { listUsers } from '../data/users.js';
+import { inCompanyWrite } from './companyWrite.js';
+import { authorOf, commitChanges } from './records.js';
+
+const distinct = (records, field) => compact(uniq(records.map((record) => record[field])));
+
+async function usableGroupIds(trx, user, wanted) {
+  if (isSubset(user.groupIds, wanted)) return wanted;
+  const groups = await listGroups(trx, user.companyId);
+  return distinct(groups, 'id').filter((id) => canSeeGroup(user, id));
+}
+
+/** @returns {Promise<import('@toeboard/core/sync/push.js').Known>} */
+async function gatherKnown(trx, user, sent) {
+  const ownIds = sent.map(({ type, id }) => type !== 'itemResponse' && id);
+  const located = await locateRecords(trx, compact(uniq([...ownIds, ...sent.map(parentIdOf)])));
+  const [reachable, foreign] = partition(located, (home) => canSeeInspection(user, home));
+  const inspections = await findRecords(trx, distinct(reachable, 'inspectionId'));
+
+  const stored = [...inspections.values()].map(([inspection]) => inspection);
+  const checklistIds = distinct([...stored, ...sent], 'checklistId');
+  const checklists = await findChecklists(trx, user.companyId, checklistIds);
+  return {
+    inspections,
+    foreignIds: new Set(distinct(foreign, 'id')),
+    checklists: new Map(checklists.map(({ id, items }) => [id, items])),
+    groupIds: await usableGroupIds(trx, user, distinct(sent, 'groupId')),
+    people: sent.some((record) => record.assigneeId) ? await listUsers(trx, user.companyId) : [],
+  };
+}
+
+/** Takes a device's records, and tells for each what became of it. */
+export async function pushRecords(services, user, { deviceId, records }) {
+  const entries = readPush(records);
+  const sent = compact(entries.map((entry) => entry.incoming));
+
+  return inCompanyWrite(services, user.companyId, async (write) => {
+    const known = await gatherKnown(write.trx, user, sent);
+    const author = authorOf(write, user, deviceId);
+    const { changes, conflicts, results } = applyPush(entries, known, author);
+    await commitChanges(services, write, changes);
+    if (conflicts.length > 0) await insertConflictCopies(write.trx, conflicts, write.stamp);
+    return { results: results(), serverTime: author.now };
+  });
+}

@@ -1,0 +1,19 @@
+import { mediaKeyFor } from '@toeboard/core/media.js';
+import { listMedia } from '../data/media.js';
+
+/** Gives each record that names a new file its `remoteKey`, if those bytes are already here. */
+export async function fillRemoteKeys({ trx, company }, changes) {
+  const named = changes.flatMap((change) =>
+    change.edits
+      .filter(({ before, after }) => after.sha256 && after.sha256 !== before?.sha256)
+      .map(({ after: { type, id, sha256 } }) => ({ change, type, id, sha256 })),
+  );
+  if (named.length === 0) return;
+
+  const hashes = named.map(({ sha256 }) => sha256);
+  const uploaded = new Set((await listMedia(trx, company.id, hashes)).map(({ sha256 }) => sha256));
+  for (const { change, type, id, sha256 } of named) {
+    const remoteKey = uploaded.has(sha256) ? mediaKeyFor(company.id, sha256) : null;
+    change.amend({ type, id, remoteKey });
+  }
+}
