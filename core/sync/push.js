@@ -76,7 +76,7 @@ class Push {
     else if (foreignIds.has(incoming.id) || foreignIds.has(parentId)) throw refusal('out_of_reach');
     else if (incoming.deleted) return {};
     else if (parentId && home?.get(parentId).type !== RECORD_TYPES[incoming.type].parent.type) {
-      throw this.#orphaned(parentId);
+      throw home ? refusal('out_of_reach') : this.#orphaned(parentId);
     }
 
     const change = home ?? this.#start(incoming);
