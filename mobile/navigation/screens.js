@@ -1,6 +1,7 @@
 import { ROUTES } from '../constants/routes.js';
 import { NotFoundScreen } from '../screens/NotFoundScreen.js';
 import { ACCOUNT_SCREENS } from './accountScreens.js';
+import { CHECKLIST_SCREENS } from './checklistScreens.js';
 import { SETUP_SCREENS } from './setupScreens.js';
 import { SYNC_SCREENS } from './syncScreens.js';
 import { WALK_SCREENS } from './walkScreens.js';
@@ -20,6 +21,7 @@ export const SCREENS = [
   ...WALK_SCREENS,
   ...ACCOUNT_SCREENS,
   ...SYNC_SCREENS,
+  ...CHECKLIST_SCREENS,
   // Any other address.
   { name: ROUTES.notFound, path: '*', component: NotFoundScreen },
 ];

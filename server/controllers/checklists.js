@@ -1,8 +1,6 @@
 import { BOUNDS } from '@toeboard/core/bounds.js';
 import { checklistFileName, TEMPLATE_FILE_NAME } from '@toeboard/core/checklists/fileNames.js';
 import { checklistUploadSchema } from '@toeboard/core/checklists/schemas.js';
-import { id } from '@toeboard/core/fields.js';
-import { z } from 'zod';
 import { TEMPLATE_ITEMS } from '../checklists/template.js';
 import { writeChecklistFile } from '../logic/checklistFile.js';
 import {
@@ -12,8 +10,7 @@ import {
   uploadChecklist,
 } from '../logic/checklists.js';
 import { CSV_TYPE } from '../reports/csv.js';
-
-const idParams = z.object({ id: id() });
+import { idParams } from './params.js';
 
 function sendFile(res, name, items) {
   res.attachment(name).type(CSV_TYPE).send(writeChecklistFile(items));

@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { CATALOGUE } from '../checklists/catalogue.js';
 import { lockBuiltIns, markRetired } from '../data/checklists.js';
 import { readChecklistFile } from './checklistFile.js';
 import { addVersion } from './checklists.js';
+import { sha256Of } from './secrets.js';
 
 /** @typedef {{ file: string, title: string, sector: string, bytes: Buffer }} Source */
 
@@ -16,8 +16,7 @@ export const readLibrary = () =>
     })),
   );
 
-const hashOf = ({ title, sector, bytes }) =>
-  createHash('sha256').update(`${title}\n${sector}\n`).update(bytes).digest('hex');
+const hashOf = ({ title, sector, bytes }) => sha256Of([title, sector, bytes].join('\n'));
 
 async function readItems({ file, bytes }) {
   try {

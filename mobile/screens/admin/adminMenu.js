@@ -1,1 +1,10 @@
-export const ADMIN_MENU = [];
+import { ROUTES } from '../../constants/routes.js';
+
+export const ADMIN_MENU = [
+  {
+    route: ROUTES.checklists,
+    title: 'Checklists',
+    subtitle: 'Browse the library or upload your own',
+    icon: 'list-outline',
+  },
+];
