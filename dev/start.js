@@ -5,6 +5,10 @@ import { freePort, LOOPBACK, networkAddress } from '@toeboard/dev-server/network
 import { runProgram, stopOnSignal } from '@toeboard/server/commands/program.js';
 import { startExpo } from './expo.js';
 
+// Not the port of `npm start`, whose service worker would go on answering for this app.
+const APP_PORT = 4000;
+const EXPO_PORT = 8081;
+
 function printAddresses({ appUrl, phoneUrl }) {
   const row = (label, value) => console.log(`  ${label.padEnd(11)}${value}`);
   console.log('\nToeboard is ready. Ctrl+C stops it.\n');
@@ -21,12 +25,12 @@ function printAddresses({ appUrl, phoneUrl }) {
 await runProgram(async () => {
   const { values } = parseArgs({ options: { phone: { type: 'boolean' } } });
   const phoneHost = values.phone && networkAddress();
-  const expoPort = await freePort(8081);
+  const expoPort = await freePort(EXPO_PORT);
 
   console.log('Preparing the database…');
   const server = await startDevServer({
     host: phoneHost ? '0.0.0.0' : LOOPBACK,
-    port: process.env.PORT ?? (await freePort(3000)),
+    port: process.env.PORT ?? (await freePort(APP_PORT)),
     expoUrl: `http://${LOOPBACK}:${expoPort}`,
   });
 

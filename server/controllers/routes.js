@@ -8,6 +8,7 @@ import { INVITATION_ROUTES } from './invitations.js';
 import { MEDIA_ROUTES } from './media.js';
 import { PLAN_ROUTES } from './plan.js';
 import { SYNC_ROUTES } from './sync.js';
+import { USER_ROUTES } from './users.js';
 
 /**
  * Every route under /api.
@@ -18,6 +19,7 @@ export const ROUTES = [
   ...AUTH_ROUTES,
   ...ACCOUNT_ROUTES,
   ...INVITATION_ROUTES,
+  ...USER_ROUTES,
   ...GROUP_ROUTES,
   ...PLAN_ROUTES,
   ...CHECKLIST_ROUTES,

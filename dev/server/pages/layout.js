@@ -14,6 +14,7 @@ export const devPage = (title, content) =>
         <head>
           <meta charset="utf-8" />
           <meta name="viewport" content="width=device-width, initial-scale=1" />
+          <link rel="icon" href="data:image/svg+xml,${encodeURIComponent(MARK_SVG)}" />
           <title>${title} · Toeboard dev</title>
           <style>
             ${STYLES}

@@ -117,6 +117,9 @@ a {
 }
 
 @media (max-width: 800px) {
+  .bar strong {
+    display: none;
+  }
   .panes {
     display: block;
   }
