@@ -19,7 +19,8 @@ export function useLeaveGuard(hasChanges) {
   const isSaved = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isSaved.current || (await confirm(QUESTION))) navigation.dispatch(data.action);
+    const mayLeave = await (isSaved.current || confirm(QUESTION));
+    if (mayLeave) navigation.dispatch(data.action);
   });
 
   return (navigate) => {

@@ -25,7 +25,7 @@ const onlyId = (choices) => (choices.length === 1 ? choices[0].id : null);
 
 /**
  * @param {object} props
- * @param {import('../../database/visits.js').Visit} [props.repeated] The visit to start from.
+ * @param {object} [props.repeated] The inspection to copy, with its checklist's `seriesId`.
  */
 export function NewInspectionForm({ title, checklists, groups, repeated, onCreated }) {
   // Since that visit its checklist may have a newer version, and the user other groups.

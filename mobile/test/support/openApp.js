@@ -36,8 +36,9 @@ export async function openApp({
 }
 
 /** Waits for the control with this name, and presses it. */
-export const press = async (name, role = 'button') =>
+export async function press(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
 
 /** Types into fields, given by their labels. */
 export async function fill(textByLabel) {

@@ -1,10 +1,19 @@
 import { format } from 'node:util';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// react-query keeps unused data for five minutes, which Jest should not wait out.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 // The system's calendar is a native module. A test answers for it through `open` or its props.
 jest.mock('@react-native-community/datetimepicker', () => ({
