@@ -25,4 +25,5 @@ await runProgram(async () => {
     await stop();
   });
   log.info(httpServer.address(), 'Toeboard is listening');
+  services.printer.warmUp().catch((err) => log.error({ err }, 'Chromium did not start'));
 });

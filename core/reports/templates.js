@@ -1,3 +1,5 @@
+import { Problem } from '../problems.js';
+
 export const STANDARD_TEMPLATE = 'standard';
 
 /** `parts` are printed in the order given. */
@@ -21,3 +23,8 @@ export const REPORT_TEMPLATES = {
 
 export const isTemplateInPlan = (template, plan) =>
   plan !== 'free' || template === STANDARD_TEMPLATE;
+
+export const templateRefusal = (template) =>
+  new Problem('plan_required', {
+    message: `The ${REPORT_TEMPLATES[template].label} template needs the trial or the full plan.`,
+  });

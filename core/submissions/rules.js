@@ -2,7 +2,7 @@ import { listFindings } from '../inspections/findings.js';
 import { sealOf, validSignatures } from '../inspections/seal.js';
 import { isFinished } from '../inspections/status.js';
 import { invalidField, Problem } from '../problems.js';
-import { isTemplateInPlan, REPORT_TEMPLATES } from '../reports/templates.js';
+import { isTemplateInPlan, templateRefusal } from '../reports/templates.js';
 
 const NAMED_PHOTOS = 3;
 
@@ -21,10 +21,7 @@ export function checkSubmission(content, { kind, template, contentHash }, plan) 
   if (kind === 'courtesy' && !inspection.contactEmail) {
     throw invalidField('contactEmail', "Add the site contact's email to send a courtesy copy.");
   }
-  if (!isTemplateInPlan(template, plan)) {
-    const message = `The ${REPORT_TEMPLATES[template].label} template needs the trial or the full plan.`;
-    throw new Problem('plan_required', { message });
-  }
+  if (!isTemplateInPlan(template, plan)) throw templateRefusal(template);
 }
 
 /** `photo 2 of finding 1 (Fall protection)`, for each photo that `isMissing`; '' for none. */
@@ -54,3 +51,9 @@ export const recipientsOf = ({ kind, recipients }, { contactEmail }) =>
 
 /** Only the first full submission changes the inspection: it makes it submitted. */
 export const submitsInspection = ({ kind }, { submittedAt }) => kind === 'full' && !submittedAt;
+
+/** A send whose id is known is a retry, unless that id was used for another inspection. */
+export function checkReplay(submission, { inspectionId }) {
+  if (submission.inspectionId !== inspectionId)
+    throw invalidField('id', 'That id is already in use');
+}

@@ -22,7 +22,6 @@ export const ROUTES = {
   finish: 'Finish',
   signatures: 'Signatures',
   report: 'Report',
-  reportPreview: 'ReportPreview',
 
   action: 'Action',
   actionEditor: 'ActionEditor',

@@ -6,6 +6,11 @@ import { orToast } from './useRecords.js';
 import { useWorkspace } from './useWorkspace.js';
 
 const WITH_FILES = ['photo', 'actionEvent'];
+const UPLOADS = {
+  key: ['uploads'],
+  watch: ['upload', 'observation', ...WITH_FILES],
+  read: listUploads,
+};
 
 /** `store(bytes)` gives a photo's SHA-256, and `read(sha256, { small })` its bytes. */
 export const usePhotos = () => useWorkspace().photos;
@@ -30,13 +35,18 @@ export function usePhotoUri(sha256, { small = false } = {}) {
 export function useUpload(sha256) {
   const { uploads } = useWorkspace();
   const { data: uploadState = 'uploaded' } = useLocalQuery({
-    key: ['uploads'],
-    watch: ['upload', 'observation', ...WITH_FILES],
-    read: listUploads,
+    ...UPLOADS,
     select: (all) => all.find((upload) => upload.sha256 === sha256)?.uploadState,
   });
   const fraction = useStore(uploads.progress, (now) =>
     now.sha256 === sha256 ? now.fraction : null,
   );
   return { uploadState, fraction, retry: () => orToast(uploads.retry(sha256)) };
+}
+
+/** Every photo that is not on the server yet. */
+export function useUploads() {
+  const { uploads } = useWorkspace();
+  const { data = [] } = useLocalQuery(UPLOADS);
+  return { uploads: data, retry: (sha256) => orToast(uploads.retry(sha256)) };
 }

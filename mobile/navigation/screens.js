@@ -2,6 +2,7 @@ import { ROUTES } from '../constants/routes.js';
 import { NotFoundScreen } from '../screens/NotFoundScreen.js';
 import { ACCOUNT_SCREENS } from './accountScreens.js';
 import { CHECKLIST_SCREENS } from './checklistScreens.js';
+import { REPORT_SCREENS } from './reportScreens.js';
 import { SETUP_SCREENS } from './setupScreens.js';
 import { SYNC_SCREENS } from './syncScreens.js';
 import { WALK_SCREENS } from './walkScreens.js';
@@ -19,6 +20,7 @@ import { WALK_SCREENS } from './walkScreens.js';
 export const SCREENS = [
   ...SETUP_SCREENS,
   ...WALK_SCREENS,
+  ...REPORT_SCREENS,
   ...ACCOUNT_SCREENS,
   ...SYNC_SCREENS,
   ...CHECKLIST_SCREENS,

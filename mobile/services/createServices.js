@@ -5,6 +5,7 @@ import { background } from './background';
 import { files } from './files';
 import { location } from './location.js';
 import { network } from './network';
+import { printing } from './printing';
 import { sha256 } from './sha256.js';
 import { sqlite } from './sqlite';
 import { tokenStore } from './tokenStore';
@@ -19,6 +20,7 @@ export const createServices = () => ({
   tokenStore,
   network,
   location,
+  printing,
   appState,
   background,
   sha256,

@@ -10,7 +10,7 @@ export function fitWithin(frame, { width, height }) {
 }
 
 /** The size that a photo is kept at. A small one is never enlarged. */
-export function keptSizeOf({ width, height }) {
-  const side = Math.min(LONGEST_SIDE, Math.max(width, height));
+export function keptSizeOf({ width, height }, longestSide = LONGEST_SIDE) {
+  const side = Math.min(longestSide, Math.max(width, height));
   return fitWithin({ width: side, height: side }, { width, height });
 }

@@ -7,6 +7,7 @@ import { INSPECTION_ROUTES } from './inspections.js';
 import { INVITATION_ROUTES } from './invitations.js';
 import { MEDIA_ROUTES } from './media.js';
 import { PLAN_ROUTES } from './plan.js';
+import { SUBMISSION_ROUTES } from './submissions.js';
 import { SYNC_ROUTES } from './sync.js';
 import { USER_ROUTES } from './users.js';
 
@@ -24,6 +25,7 @@ export const ROUTES = [
   ...PLAN_ROUTES,
   ...CHECKLIST_ROUTES,
   ...SYNC_ROUTES,
+  ...SUBMISSION_ROUTES,
   ...MEDIA_ROUTES,
   ...INSPECTION_ROUTES,
 ];

@@ -2,6 +2,7 @@ import { mediaKeyFor } from '@toeboard/core/media.js';
 import { groupBy } from 'es-toolkit';
 import { isShownTo, listAwaitingFile } from '../data/attachments.js';
 import { findCompany } from '../data/companies.js';
+import { isReportFor } from '../data/submissions.js';
 import { inCompanyWrite } from './companyWrite.js';
 import { writeRecords } from './records.js';
 
@@ -22,4 +23,5 @@ export const canReadFile = async (db, user, { sha256, uploadedBy }) =>
   user.role === 'admin' ||
   uploadedBy === user.id ||
   (await isShownTo(db, user, sha256)) ||
+  (await isReportFor(db, user, mediaKeyFor(user.companyId, sha256))) ||
   (await findCompany(db, user.companyId)).logoSha256 === sha256;

@@ -6,6 +6,7 @@ import { createAdapter } from './memory/adapter.js';
 import { inspectionRoutes } from './memory/inspections.js';
 import { createMedia } from './memory/media.js';
 import { RecordStore } from './memory/store.js';
+import { submissionRoutes } from './memory/submissions.js';
 
 function unusedPlan({ plan, trialEndsAt }, now) {
   return {
@@ -36,6 +37,7 @@ export function createMemoryServer({
 
   const userRoutes = {
     ...inspectionRoutes(store),
+    ...submissionRoutes(store),
     'GET /plan': () => unusedPlan(accounts.company, now()),
     'GET /checklists': () => ({ checklists: checklists.map((one) => omit(one, ['items'])) }),
     'GET /checklists/{id}': ({ params }) => {

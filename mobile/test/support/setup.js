@@ -22,6 +22,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
 // Nothing is laid out here, so a list is told that it is as large as a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const phone = () => ({ x: 0, y: 0, width: 400, height: 900 });

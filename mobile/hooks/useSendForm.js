@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+import { sealOf } from '@toeboard/core/inspections/seal.js';
+import { STANDARD_TEMPLATE } from '@toeboard/core/reports/templates.js';
+import { checkSubmission } from '@toeboard/core/submissions/rules.js';
+import { sendChoicesSchema } from '@toeboard/core/submissions/schemas.js';
+import { compact } from 'es-toolkit';
+import { useCurrentPlan } from './useCurrentPlan.js';
+import { useSends } from './useSends.js';
+import { useZodForm } from './useZodForm.js';
+
+/**
+ * The sender's choices, and `sending`: a mutation that takes the kind of submission.
+ * @param {{ onSent: (outcome: { kind: string, submission: object | null }) => void, onStopped: () => void }} events
+ *   The submission is null while the send stays queued. A refusal or a bad field stops it.
+ */
+export function useSendForm(content, { onSent, onStopped }) {
+  const { inspection } = content;
+  const plan = useCurrentPlan();
+  const { send } = useSends(inspection.id);
+  const form = useZodForm(sendChoicesSchema, {
+    recipients: compact([inspection.contactEmail]),
+    format: 'pdf',
+    template: STANDARD_TEMPLATE,
+  });
+
+  async function submit(kind) {
+    const request = { ...form.getValues(), kind, contentHash: sealOf(content) };
+    checkSubmission(content, request, plan);
+
+    const sendTo = async ({ recipients }) =>
+      onSent({ kind, submission: await send({ ...request, recipients }) });
+    if (kind === 'courtesy') await sendTo({ recipients: [inspection.contactEmail] });
+    else await form.handleSubmit(sendTo, onStopped)();
+  }
+
+  return {
+    control: form.control,
+    sending: useMutation({ mutationFn: submit, onError: onStopped }),
+  };
+}

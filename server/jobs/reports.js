@@ -1,0 +1,3 @@
+import { mailReport } from '../logic/deliveries.js';
+
+export const REPORT_JOBS = [{ name: 'mail-report', concurrency: 4, handle: mailReport }];

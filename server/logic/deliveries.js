@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { BOUNDS } from '@toeboard/core/bounds.js';
+import { Problem } from '@toeboard/core/problems.js';
+import { REPORT_FORMATS } from '@toeboard/core/reports/formats.js';
+import { findDelivery, findSubmission, moveDelivery } from '../data/submissions.js';
+import { reportMail } from '../mail/report.js';
+import { isRefusal } from '../services/mailer.js';
+import { downloadLinkFor } from './downloads.js';
+import { requireInspection } from './inspections.js';
+import { readFile } from './media.js';
+
+// Base64 makes a line of 78 bytes out of every 57, and the mail's own words need room too.
+const LARGEST_ATTACHMENT = ((BOUNDS.mailBytes - 100_000) * 57) / 78;
+
+const queuedFor = (email, now) => ({ email, state: 'queued', reason: '', queuedAt: now });
+
+export const newDelivery = (email, now) => ({ id: randomUUID(), ...queuedFor(email, now) });
+
+export const queueDeliveries = ({ jobs }, trx, deliveries) =>
+  jobs.queue(
+    trx,
+    'mail-report',
+    deliveries.map(({ id }) => ({ deliveryId: id })),
+  );
+
+async function send(services, delivery) {
+  const { db, config, mailer } = services;
+  const { digest, fileKey, fileName, format } = await findSubmission(db, delivery.submissionId);
+  const content = await readFile(services, fileKey);
+  const download = content.length > LARGEST_ATTACHMENT && downloadLinkFor(config, delivery);
+  const attachment = { filename: fileName, contentType: REPORT_FORMATS[format].mimeType, content };
+  await mailer.send({
+    ...reportMail(digest, { download }),
+    to: delivery.email,
+    // After a crash the mail may go twice. Its one id lets an inbox show it once.
+    messageId: `<${delivery.id}@${new URL(config.publicUrl).hostname}>`,
+    attachments: download ? [] : [attachment],
+  });
+}
+
+/** The job that mails a report to one recipient, and records how that went. */
+export async function mailReport(services, { deliveryId }, { isLastTry }) {
+  const { db } = services;
+  const delivery = await findDelivery(db, deliveryId);
+  if (delivery.state !== 'queued') return;
+
+  try {
+    await send(services, delivery);
+  } catch (error) {
+    const reason = error.response
+      ? `The mail server said: ${error.response}`
+      : 'The report could not be handed to the mail server.';
+    const state = isRefusal(error) || isLastTry ? 'failed' : 'queued';
+    await moveDelivery(db, delivery, { state, reason });
+    if (isRefusal(error)) return;
+    throw error;
+  }
+  await moveDelivery(db, delivery, { state: 'sent', reason: '' });
+}
+
+/** Queues a failed mail again, to `email` if the address needed correcting. */
+export const retryDelivery = (services, user, { id, email }) =>
+  services.db.transaction(async (trx) => {
+    const delivery = await findDelivery(trx, id);
+    if (!delivery) throw new Problem('not_found');
+    const { inspectionId } = await findSubmission(trx, delivery.submissionId);
+    await requireInspection(trx, user, inspectionId);
+
+    const queued = queuedFor(email ?? delivery.email, services.clock.now());
+    if (await moveDelivery(trx, { id, state: 'failed' }, queued)) {
+      await queueDeliveries(services, trx, [delivery]);
+    } else if (queued.email !== delivery.email) {
+      throw new Problem('changed', {
+        message: 'Only the address of a failed mail can be corrected.',
+      });
+    }
+  });
