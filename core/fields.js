@@ -7,6 +7,7 @@ const UNPRINTABLE = /(?![\t\n])[\p{Cc}\p{Cs}\uFFFE\uFFFF]/gu;
 const stripUnprintable = (value) => value.replace(UNPRINTABLE, '');
 const joinLines = (value) => value.replace(/[\t\n]+/g, ' ');
 const tooLong = (max) => `Use at most ${max.toLocaleString('en-US')} characters`;
+const IN_UTC = /\.\d{3}Z$/;
 const BAD_EMAIL = 'Enter a valid email address';
 
 /** Lets a field be left out or null, and gives it `empty` then. */
@@ -37,7 +38,7 @@ export const instant = () =>
   z.iso
     .datetime({ offset: true, error: 'Enter a valid date and time' })
     .regex(/^[12]/, 'Enter a valid date and time')
-    .transform((value) => new Date(value).toISOString());
+    .transform((value) => (IN_UTC.test(value) ? value : new Date(value).toISOString()));
 
 /** A day with no time zone, as `YYYY-MM-DD`. */
 export const calendarDate = () =>

@@ -8,7 +8,10 @@ const WRITTEN_ONCE = ['id', 'company_id', 'inspection_id', 'first_stamp'];
 
 function writerFor({ type, name, fields }, extraColumns) {
   const fieldColumns = fields.map(toColumn);
-  const updates = union(fieldColumns, extraColumns)
+  const columns = union(fieldColumns, extraColumns);
+  // Filling in a copy of a whole row is several times quicker than growing each row from nothing.
+  const blankRow = Object.fromEntries(columns.map((column) => [column, null]));
+  const updates = columns
     .filter((column) => !WRITTEN_ONCE.includes(column))
     .map((column) => `${column} = excluded.${column}`);
   return {
@@ -18,7 +21,7 @@ function writerFor({ type, name, fields }, extraColumns) {
       on conflict (id) do update set ${updates.join(', ')}
       where ${name}.company_id = excluded.company_id`,
     toRow(record, extras) {
-      const row = { ...extras };
+      const row = Object.assign({ ...blankRow }, extras);
       fields.forEach((field, index) => (row[fieldColumns[index]] = record[field]));
       return row;
     },
@@ -26,7 +29,7 @@ function writerFor({ type, name, fields }, extraColumns) {
 }
 
 const inspectionWriter = writerFor(INSPECTIONS, ['site_key', 'record_count']);
-const childWriters = CHILD_TABLES.map((table) => writerFor(table, []));
+const childWriters = CHILD_TABLES.map((table) => writerFor(table, ['company_id', 'inspection_id']));
 
 const UPSERTS = [
   inspectionWriter.upsert,
