@@ -1,8 +1,14 @@
-import { v5 as uuidV5 } from 'uuid';
+import { parse, v5 as uuidV5 } from 'uuid';
 
 // Where there can be only one of a record, its id is derived, so that two devices agree on it.
 
-export const responseIdFor = (inspectionId, itemId) => uuidV5(itemId, inspectionId);
+/** @returns {(itemId: string) => string} For the many answers of one inspection. */
+export function responseIdsIn(inspectionId) {
+  const namespace = parse(inspectionId);
+  return (itemId) => uuidV5(itemId, namespace);
+}
+
+export const responseIdFor = (inspectionId, itemId) => responseIdsIn(inspectionId)(itemId);
 
 export const signatureIdFor = (inspectionId, role) => uuidV5(`signature ${role}`, inspectionId);
 

@@ -27,13 +27,15 @@ const SCHEMAS = new Map(
   ),
 );
 
+export function schemaFor(input) {
+  const schemas = SCHEMAS.get(input?.type);
+  if (!schemas) throw invalidField('type', 'That is not a kind of record');
+  return input.deleted === true ? schemas.tombstone : schemas.whole;
+}
+
 /**
  * Reads a record as a client sent it: text is cleaned, a field left out takes its empty default,
  * and the server's own fields are dropped. Of a deletion only the envelope and parent are kept.
  * @throws {import('../problems.js').Problem} `invalid`
  */
-export function parseRecord(input) {
-  const schemas = SCHEMAS.get(input?.type);
-  if (!schemas) throw invalidField('type', 'That is not a kind of record');
-  return parseInput(input.deleted === true ? schemas.tombstone : schemas.whole, input);
-}
+export const parseRecord = (input) => parseInput(schemaFor(input), input);

@@ -3,7 +3,7 @@ import { assembleInspection } from '../inspections/content.js';
 import { summarizeInspection } from '../inspections/summary.js';
 import { haveSameContent } from '../records/content.js';
 import { parentIdOf, RECORD_TYPES } from '../records/types.js';
-import { nextVersion } from './merge.js';
+import { nextVersion, overlay } from './merge.js';
 import { initialServerFields } from './serverFields.js';
 
 function blankRecord(type, now) {
@@ -73,6 +73,10 @@ export class InspectionChange {
     }));
   }
 
+  get size() {
+    return this.#current.size;
+  }
+
   get(id) {
     return this.#current.get(id);
   }
@@ -91,7 +95,7 @@ export class InspectionChange {
     const previous = this.get(record.id);
     const live = !record.deleted && (this.get(parentIdOf(record))?.live ?? true);
     const initial = previous ? null : initialServerFields(record.type, this.author.user);
-    this.keep({ ...initial, ...record, live, stamp: this.author.stamp });
+    this.keep(overlay(initial, record, { live, stamp: this.author.stamp }));
 
     if (previous && previous.live !== live) {
       this.filter((child) => parentIdOf(child) === record.id).forEach((child) => this.put(child));

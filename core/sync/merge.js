@@ -14,6 +14,9 @@ import { RECORD_TYPES } from '../records/types.js';
  * @property {boolean} live Neither deleted nor under a tombstone.
  */
 
+/** As a spread, which V8 runs several times slower on the hundreds of records in a push. */
+export const overlay = (...layers) => Object.assign({}, ...layers);
+
 const earlier = (one, other) => (one < other ? one : other);
 
 /** The `updatedAt` of an edit made at `time`: it names a version, so it must always move on. */
@@ -30,9 +33,9 @@ function isReplay(incoming, [, sentAt, storedAt], now) {
 }
 
 /** The stored record with the edit laid over it, so a tombstone keeps what it hides. */
-function applyEdit(stored, { baseUpdatedAt: _base, ...fields }, { deviceId, userId, now }) {
-  const updatedAt = earlier(fields.updatedAt, now);
-  const edit = { ...stored, ...fields, updatedAt, deviceId, editedBy: userId };
+function applyEdit(stored, incoming, { deviceId, userId, now }) {
+  const updatedAt = earlier(incoming.updatedAt, now);
+  const edit = overlay(stored, incoming, { updatedAt, deviceId, editedBy: userId });
   const { madeAt } = RECORD_TYPES[edit.type];
   if (madeAt) edit[madeAt] ??= stored?.[madeAt] ?? updatedAt;
   if (edit.type === 'inspection' && isFinished(edit)) {
@@ -64,7 +67,7 @@ export function mergeRecord(stored, incoming, push) {
       content === stored ? stored.updatedAt : nextVersion(stored?.updatedAt, edit.updatedAt);
     const others = stored?.receipts.filter((receipt) => !isOwn(receipt)) ?? [];
     const receipts = [...others, [push.deviceId, incoming.updatedAt, updatedAt]];
-    return { ...content, updatedAt, receipts };
+    return overlay(content, { updatedAt, receipts });
   };
   if (!stored) return { record: stand(edit) };
 

@@ -101,7 +101,8 @@ class Push {
       incoming && (this.#homes.get(incoming.id) ?? this.#homes.get(parentIdOf(incoming)));
     const outcome = error ? { error } : orRefusal(() => this.#merge(change, incoming));
     if (outcome.error) this.#refusals.set(incoming?.id ?? id, outcome.error);
-    return { change, ...outcome };
+    outcome.change ??= change;
+    return outcome;
   }
 }
 

@@ -4,7 +4,7 @@ import { BOUNDS } from '../bounds.js';
 import { canSeeGroup } from '../inspections/access.js';
 import { isFinished } from '../inspections/status.js';
 import { invalidField, Problem } from '../problems.js';
-import { responseIdFor } from '../records/ids.js';
+import { responseIdsIn } from '../records/ids.js';
 import { parentIdOf, RECORD_TYPES } from '../records/types.js';
 import { counted } from '../words.js';
 import { refusal } from './refusals.js';
@@ -16,6 +16,8 @@ const nounFor = (record) => RECORD_TYPES[record.type].label.toLowerCase();
 const itemIdsOf = memoize((items) => new Set(items.map((item) => item.id)), {
   cache: new WeakMap(),
 });
+
+const responseIdsOf = memoize((change) => responseIdsIn(change.id), { cache: new WeakMap() });
 
 const isAdded = ({ stored, record }) => !record.deleted && (!stored || stored.deleted);
 
@@ -51,9 +53,9 @@ function itemIsInChecklist({ change, record }) {
   }
 }
 
-function answerHasDerivedId({ stored, record }) {
+function answerHasDerivedId({ change, stored, record }) {
   if (stored || record.type !== 'itemResponse') return;
-  if (record.id !== responseIdFor(record.inspectionId, record.itemId)) {
+  if (record.id !== responseIdsOf(change)(record.itemId)) {
     throw invalidField('id', "An answer's id is UUID v5 of its itemId in its inspectionId");
   }
 }
@@ -80,7 +82,7 @@ function assigneeCanSeeIt({ change, stored, record, people }) {
 function withinBounds(edit) {
   const { change, record } = edit;
   const most = MOST_OF[record.type];
-  if (!most || !isAdded(edit)) return;
+  if (!most || change.size < most || !isAdded(edit)) return;
   if (change.filter(({ type, live }) => live && type === record.type).length >= most) {
     const message = `An inspection holds at most ${counted(most, nounFor(record))}.`;
     throw new Problem('too_large', { message });

@@ -1,9 +1,10 @@
+import { memoize } from 'es-toolkit';
 import { z } from 'zod';
 import { BOUNDS } from '../bounds.js';
 import { line, required } from '../fields.js';
 import { sealOf } from '../inspections/seal.js';
-import { Problem } from '../problems.js';
-import { parseRecord } from '../records/parse.js';
+import { parseInput, Problem } from '../problems.js';
+import { schemaFor } from '../records/parse.js';
 import { counted } from '../words.js';
 
 /** The body of a push. Its records are read one by one, so that a bad one fails alone. */
@@ -27,6 +28,9 @@ export function orRefusal(work) {
  * @typedef {{ id: unknown, incoming?: object, error?: Problem }} PushEntry
  */
 
+// Twice as quick. Compiling needs eval, so the app's own parsing goes without it.
+const compiled = memoize((schema) => z.compile(schema));
+
 /** @returns {PushEntry[]} */
 export function readPush(records) {
   if (records.length > BOUNDS.pushRecords) {
@@ -35,12 +39,20 @@ export function readPush(records) {
   }
   return records.map((input) => ({
     id: input?.id ?? null,
-    ...orRefusal(() => ({ incoming: parseRecord(input) })),
+    ...orRefusal(() => ({ incoming: parseInput(compiled(schemaFor(input)), input) })),
   }));
 }
 
 /** A stored record as clients see it, without the server's bookkeeping. */
-export const toWire = ({ deviceId, editedBy, receipts, stamp, live, ...record }) => ({
+export const toWire = ({
+  baseUpdatedAt,
+  deviceId,
+  editedBy,
+  receipts,
+  stamp,
+  live,
+  ...record
+}) => ({
   ...record,
   syncState: 'synced',
 });

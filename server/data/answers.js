@@ -1,7 +1,7 @@
-import { groupBy, isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 
 // All of an inspection's answers share one row, which is much quicker to write than a row each.
-// Within it they are grouped by the write that left them, so that what they share is said once.
+// Within it, a run of answers left by one write says what they share only once.
 
 const soleReceipt = (deviceId, updatedAt) => [[deviceId, updatedAt, updatedAt]];
 
@@ -12,11 +12,16 @@ function packAnswer({ id, itemId, result, deleted, updatedAt, deviceId, receipts
 
 /** The `inspection_answers` row that holds an inspection's itemResponse records. */
 export function answersRow(inspectionId, responses) {
-  const writes = groupBy(responses, ({ stamp, deviceId, editedBy }) => stamp + editedBy + deviceId);
-  const answers = Object.values(writes).map((written) => {
-    const [{ stamp, deviceId, editedBy }] = written;
-    return { stamp, deviceId, editedBy, packed: written.map(packAnswer) };
-  });
+  const answers = [];
+  for (const response of responses) {
+    const { stamp, deviceId, editedBy } = response;
+    const run = answers.at(-1);
+    if (run?.stamp === stamp && run.deviceId === deviceId && run.editedBy === editedBy) {
+      run.packed.push(packAnswer(response));
+    } else {
+      answers.push({ stamp, deviceId, editedBy, packed: [packAnswer(response)] });
+    }
+  }
   return { inspection_id: inspectionId, answers };
 }
 

@@ -4,7 +4,9 @@ const ADVANCE = `
 
 /** Moves the company's change clock on, which holds its row until commit, and gives the row. */
 export async function advanceChangeClock(trx, companyId, now) {
-  const { rows } = await trx.raw(ADVANCE, [now.toISOString(), companyId]);
+  const { rows } = await trx
+    .raw(ADVANCE, [now.toISOString(), companyId])
+    .options({ name: 'advance change clock' });
   return rows[0];
 }
 

@@ -147,6 +147,8 @@ const TABLES = {
 
 export async function up(db) {
   for (const [name, columns] of Object.entries(TABLES)) await db.schema.createTable(name, columns);
+  // The answers are mostly random ids, which cost much time to compress for little gain.
+  await db.raw('alter table inspection_answers alter answers set storage external');
 }
 
 export async function down(db) {
