@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import {
   CHECKLIST_COLUMNS,
   columnNamed,
@@ -49,7 +50,8 @@ function findLayout(text) {
  * @throws {Problem} `invalid_checklist` or `too_large`
  */
 export async function readChecklistFile(bytes) {
-  const encoding = chardet.detect(bytes);
+  // chardet takes English UTF-8 with only a few signs such as ° for Latin-1.
+  const encoding = isUtf8(bytes) ? 'utf-8' : chardet.detect(bytes);
   if (!iconv.encodingExists(encoding)) throw notCsv('data in an unknown encoding');
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
 
