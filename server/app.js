@@ -2,6 +2,7 @@ import compression from 'compression';
 import express from 'express';
 import { createApi } from './controllers/api.js';
 import { answerErrors, notFound } from './controllers/errors.js';
+import { createFixPages } from './controllers/fixPages.js';
 import { logRequests } from './controllers/requestLog.js';
 import { ROUTES } from './controllers/routes.js';
 import { securityHeaders } from './controllers/securityHeaders.js';
@@ -15,6 +16,7 @@ export function createApp(services, { webApp = serveWebApp() } = {}) {
 
   app.use(logRequests(services.log), securityHeaders(), compression({ threshold: '32kb' }));
   app.use('/api', createApi(services, ROUTES));
+  app.use(createFixPages(services));
   app.use(webApp);
   app.use(notFound, answerErrors(services.log));
   return app;

@@ -1,6 +1,6 @@
 import { compact, pickBy } from 'es-toolkit';
-import { v5 as uuidV5 } from 'uuid';
 import { dateIn } from '../dates.js';
+import { eventIdFor } from '../records/ids.js';
 import { defaultsFor } from './defaults.js';
 import { asRaised, DETAILS, hasChanged, raisedEntry } from './details.js';
 import { REOPENED } from './edits.js';
@@ -84,7 +84,7 @@ function addHistory(change, action, entries) {
   entries.forEach(({ isCorrection, ...entry }, index) =>
     change.amend({
       type: 'actionEvent',
-      id: uuidV5(`${entry.kind} ${stamp}`, action.id),
+      id: eventIdFor(action.id, `${entry.kind} ${stamp}`),
       actionId: action.id,
       createdAt: new Date(Date.parse(action.updatedAt) + index).toISOString(),
       ...entry,

@@ -20,6 +20,12 @@ export function touchedActions(change) {
     const after = change.get(id);
     const { before } = own.find((edit) => edit.after.id === id) ?? { before: after };
     const events = own.flatMap((edit) => (edit.before || edit.after.id === id ? [] : edit.after));
-    return { before, after, events: sortBy(events, ['createdAt']) };
+    // An action's id follows from its finding, so one raised afresh lands on the old tombstone.
+    const isRaisedAfresh = before?.deleted && events.some(({ kind }) => kind === 'created');
+    return {
+      before: isRaisedAfresh ? undefined : before,
+      after,
+      events: sortBy(events, ['createdAt']),
+    };
   });
 }

@@ -13,3 +13,6 @@ export const responseIdFor = (inspectionId, itemId) => responseIdsIn(inspectionI
 export const signatureIdFor = (inspectionId, role) => uuidV5(`signature ${role}`, inspectionId);
 
 export const actionIdFor = (observationId) => uuidV5('action', observationId);
+
+/** For a history entry that the server writes, so that one cause never makes two. */
+export const eventIdFor = (actionId, cause) => uuidV5(cause, actionId);

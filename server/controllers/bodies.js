@@ -20,12 +20,17 @@ export async function readJson(req, res) {
 }
 
 /** Fills in `req.file` from the multipart field `file`, and `req.body` from the other fields. */
-export async function readUpload(req, res, { maxBytes }) {
+export async function readMultipart(req, res, { maxBytes }) {
   const parse = multer({ limits: { fileSize: maxBytes, fields: 20 }, defParamCharset: 'utf8' });
   await promisify(parse.single('file'))(req, res).catch((error) => {
     throw error.code === 'LIMIT_FILE_SIZE'
       ? tooLarge('A file', maxBytes)
       : unreadable('a form with one file');
   });
+}
+
+/** The same, where the file is required. */
+export async function readUpload(req, res, limits) {
+  await readMultipart(req, res, limits);
   if (!req.file) throw invalidField('file', 'Choose a file');
 }

@@ -1,6 +1,8 @@
 import { ACCOUNT_ROUTES } from './account.js';
+import { ACTION_ROUTES } from './actions.js';
 import { AUTH_ROUTES } from './auth.js';
 import { CHECKLIST_ROUTES } from './checklists.js';
+import { FIX_LINK_ROUTES } from './fixLinks.js';
 import { GROUP_ROUTES } from './groups.js';
 import { HEALTH_ROUTES } from './health.js';
 import { INSPECTION_ROUTES } from './inspections.js';
@@ -28,4 +30,6 @@ export const ROUTES = [
   ...SUBMISSION_ROUTES,
   ...MEDIA_ROUTES,
   ...INSPECTION_ROUTES,
+  ...ACTION_ROUTES,
+  ...FIX_LINK_ROUTES,
 ];

@@ -5,9 +5,13 @@ import { REPORT_FORMATS } from '@toeboard/core/reports/formats.js';
 import { findDelivery, findSubmission, moveDelivery } from '../data/submissions.js';
 import { reportMail } from '../mail/report.js';
 import { isRefusal } from '../services/mailer.js';
+import { inCompanyWrite } from './companyWrite.js';
 import { downloadLinkFor } from './downloads.js';
+import { fixLinkForReport } from './fixLinkMail.js';
 import { requireInspection } from './inspections.js';
+import { messageIdFor } from './mail.js';
 import { readFile } from './media.js';
+import { writeRecords } from './records.js';
 
 // Base64 makes a line of 78 bytes out of every 57, and the mail's own words need room too.
 const LARGEST_ATTACHMENT = ((BOUNDS.mailBytes - 100_000) * 57) / 78;
@@ -25,17 +29,19 @@ export const queueDeliveries = ({ jobs }, trx, deliveries) =>
 
 async function send(services, delivery) {
   const { db, config, mailer } = services;
-  const { digest, fileKey, fileName, format } = await findSubmission(db, delivery.submissionId);
+  const submission = await findSubmission(db, delivery.submissionId);
+  const { digest, fileKey, fileName, format, inspectionId } = submission;
   const content = await readFile(services, fileKey);
   const download = content.length > LARGEST_ATTACHMENT && downloadLinkFor(config, delivery);
   const attachment = { filename: fileName, contentType: REPORT_FORMATS[format].mimeType, content };
+  const fixLink = await fixLinkForReport(services, { inspectionId, email: delivery.email });
   await mailer.send({
-    ...reportMail(digest, { download }),
+    ...reportMail(digest, { download, closing: fixLink?.blocks }),
     to: delivery.email,
-    // After a crash the mail may go twice. Its one id lets an inbox show it once.
-    messageId: `<${delivery.id}@${new URL(config.publicUrl).hostname}>`,
+    messageId: messageIdFor(config, delivery.id),
     attachments: download ? [] : [attachment],
   });
+  await fixLink?.markSent();
 }
 
 /** The job that mails a report to one recipient, and records how that went. */
@@ -60,15 +66,21 @@ export async function mailReport(services, { deliveryId }, { isLastTry }) {
 
 /** Queues a failed mail again, to `email` if the address needed correcting. */
 export const retryDelivery = (services, user, { id, email }) =>
-  services.db.transaction(async (trx) => {
+  inCompanyWrite(services, user.companyId, async (write) => {
+    const { trx } = write;
     const delivery = await findDelivery(trx, id);
     if (!delivery) throw new Problem('not_found');
     const { inspectionId } = await findSubmission(trx, delivery.submissionId);
-    await requireInspection(trx, user, inspectionId);
+    const { contactEmail } = await requireInspection(trx, user, inspectionId);
 
     const queued = queuedFor(email ?? delivery.email, services.clock.now());
     if (await moveDelivery(trx, { id, state: 'failed' }, queued)) {
       await queueDeliveries(services, trx, [delivery]);
+      // A fix link goes only to the site contact, so a mistyped contact is corrected as well.
+      if (delivery.email === contactEmail && queued.email !== contactEmail) {
+        const records = [{ type: 'inspection', id: inspectionId, contactEmail: queued.email }];
+        await writeRecords(services, write, { inspectionId, user, records });
+      }
     } else if (queued.email !== delivery.email) {
       throw new Problem('changed', {
         message: 'Only the address of a failed mail can be corrected.',

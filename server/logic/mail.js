@@ -3,6 +3,9 @@ import { isRefusal } from '../services/mailer.js';
 /** Sends a mail, or each of an array, once `trx` commits. It is retried while the mail server is away. */
 export const queueMail = ({ jobs }, trx, mail) => jobs.queue(trx, 'mail', mail);
 
+/** After a crash a mail may go twice. Its one id lets an inbox show it once. */
+export const messageIdFor = ({ publicUrl }, id) => `<${id}@${new URL(publicUrl).hostname}>`;
+
 /** Sends a mail from a job. A refusal is final, so it is logged and the job is not tried again. */
 export async function deliverMail({ mailer, log }, mail) {
   try {

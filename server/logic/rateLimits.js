@@ -12,6 +12,9 @@ const LIMITS = {
   acceptInvitation: { tries: 10, minutes: 15 },
   // By company.
   invite: { tries: 200, minutes: 60 },
+  fixLink: { tries: 200, minutes: 60 },
+  // By fix link.
+  fixReply: { tries: 200, minutes: 60 },
 };
 
 // The counts are in PostgreSQL, so every server process sees the same ones.

@@ -2,6 +2,7 @@ import { InspectionChange } from '@toeboard/core/sync/InspectionChange.js';
 import { findChecklist } from '../data/checklists.js';
 import { saveChanges } from '../data/recordWrites.js';
 import { findRecords } from '../data/records.js';
+import { followUpActions } from './actionNotices.js';
 import { fillRemoteKeys } from './remoteKeys.js';
 
 /** Who makes a change, and when, as an InspectionChange wants it. */
@@ -21,6 +22,7 @@ export const authorOf = ({ stamp, now }, user = null, deviceId = null) => ({
 export async function commitChanges(services, write, changes) {
   if (changes.length === 0) return;
   await fillRemoteKeys(write, changes);
+  await followUpActions(services, write, changes);
 
   await saveChanges(write.trx, changes);
 }

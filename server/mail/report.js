@@ -33,8 +33,12 @@ function criticalBlocks({ criticals, summary: { criticalCount } }) {
   ];
 }
 
-/** @param {{ download: { url: string, days: number } | false }} extras A link in place of the file. */
-export function reportMail(digest, { download }) {
+/**
+ * @param {object} extras
+ * @param {{ url: string, days: number } | false} extras.download A link in place of the file.
+ * @param {object[]} [extras.closing] Blocks for this recipient alone.
+ */
+export function reportMail(digest, { download, closing = [] }) {
   const { siteName, date, companyName, inspectorName, replyTo, summary } = digest;
   const { score, findingCount, criticalCount, answeredCount, itemCount } = summary;
   const whereabouts = download ? 'The report is too large to attach.' : 'The report is attached.';
@@ -53,6 +57,7 @@ export function reportMail(digest, { download }) {
         ],
       },
       ...criticalBlocks(digest),
+      ...closing,
     ],
     footer: `Reply to this email to reach ${replyTo.name}. Sent for ${companyName} with Toeboard.`,
   });

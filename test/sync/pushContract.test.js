@@ -50,7 +50,8 @@ onBothServers((newCompany) => {
       observation,
       aPhoto(observation),
       action,
-      anEvent(action),
+      anEvent(action, { kind: 'created' }),
+      anEvent(action, { kind: 'assigned', text: admin.user.name }),
     ];
     const signature = aSignature(content);
     const sent = [...content, signature].reverse();
@@ -77,7 +78,7 @@ onBothServers((newCompany) => {
     const inspection = newInspection({ groupId: (await addGroup('North')).id });
     const [first, second, third] = range(3).map(() => anObservation(inspection));
     const action = anAction(first);
-    const event = anEvent(action);
+    const event = anEvent(action, { kind: 'created' });
     const photo = aPhoto(first);
     await admin.push([inspection, first, second, photo, action, event]);
 
@@ -168,12 +169,16 @@ onBothServers((newCompany) => {
     await admin.push([inspection, kept, dropped, anAction(kept)]);
 
     const replacement = anAction(kept, { id: randomUUID() });
-    const sent = [replacement, deleted(anAction(kept)), deleted(dropped), aPhoto(dropped)];
+    const raised = anEvent(replacement, { kind: 'created' });
+    const sent = [replacement, raised, deleted(anAction(kept)), deleted(dropped), aPhoto(dropped)];
     await expectOutcomes(
       admin,
       sent.map((record) => [record, 'synced']),
     );
-    assert.deepEqual(idsOf((await admin.open(inspection)).records), idsOf([kept, replacement]));
+    assert.deepEqual(
+      idsOf((await admin.open(inspection)).records),
+      idsOf([kept, replacement, raised]),
+    );
   });
 
   it('refuses a push of more than 500 records whole', async () => {

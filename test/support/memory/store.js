@@ -1,3 +1,4 @@
+import { settleActions } from '@toeboard/core/actions/settle.js';
 import { canSeeGroup } from '@toeboard/core/inspections/access.js';
 import { assembleInspection } from '@toeboard/core/inspections/content.js';
 import { mediaKeyFor } from '@toeboard/core/media.js';
@@ -33,6 +34,7 @@ export class RecordStore {
   }
 
   #commit(change) {
+    settleActions(change, { people: this.people, timeZone: this.company.timeZone });
     this.#inspections.set(change.id, change.records);
   }
 

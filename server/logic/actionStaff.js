@@ -1,0 +1,17 @@
+import { canSeeGroup } from '@toeboard/core/inspections/access.js';
+import { compact, uniq } from 'es-toolkit';
+
+export const activeAdmins = (people) =>
+  people.filter(({ role, active }) => active && role === 'admin');
+
+/**
+ * The users who look after an action: its assignee, then its inspector. Once neither can see it,
+ * it falls to the admins, so nothing is ever told to nobody.
+ * @param {{ assigneeId?: string | null, inspectorId: string, groupId: string }} action
+ */
+export function staffFor({ assigneeId, inspectorId, groupId }, people) {
+  const staff = compact(uniq([assigneeId, inspectorId]))
+    .map((id) => people.find((person) => person.id === id))
+    .filter((person) => person.active && canSeeGroup(person, groupId));
+  return staff.length > 0 ? staff : activeAdmins(people);
+}
