@@ -2,7 +2,7 @@ import { isProblemCode, Problem } from '@toeboard/core/problems.js';
 import axios from 'axios';
 import { attempt } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { OutOfReach } from './errors.js';
+import { OutOfReach, problemFrom } from './errors.js';
 
 const TIMEOUT_MS = 20_000;
 const HEALTH_TIMEOUT_MS = 5000;
@@ -13,8 +13,7 @@ function problemIn({ status, data }, { responseType }) {
   const [, body] = attempt(() =>
     responseType === 'arraybuffer' ? JSON.parse(new TextDecoder().decode(data)) : data,
   );
-  const { code, ...particulars } = body?.error ?? {};
-  if (isProblemCode(code)) return new Problem(code, particulars);
+  if (isProblemCode(body?.error?.code)) return problemFrom(body.error);
   // A proxy in front of the API may have a lower limit of its own.
   return status === 413 ? new Problem('too_large') : new OutOfReach();
 }

@@ -9,6 +9,9 @@ export class OutOfReach extends Error {
   }
 }
 
+/** The Problem that a reply's `error` object stands for. */
+export const problemFrom = ({ code, ...particulars }) => new Problem(code, particulars);
+
 export const isOutOfReach = (error) => error instanceof OutOfReach;
 
 /** The server judged the request and said no, so asking again would change nothing. */

@@ -12,14 +12,18 @@ export async function findChecklist(sql, id) {
   return row ? JSON.parse(row.data) : null;
 }
 
-/** Of the current checklists and those that inspections use, the ones not on the device. */
-export async function listMissingChecklistIds(sql, currentIds) {
+export async function listMissingChecklistIds(sql, ids) {
   const missing = await sql.all(
-    `SELECT value AS id FROM json_each($currentIds)
-     UNION SELECT data ->> 'checklistId' FROM records
-       WHERE user_id = $user AND type = 'inspection' AND live AND sync_state = 'synced'
-     EXCEPT SELECT id FROM checklists WHERE user_id = $user`,
-    { currentIds },
+    'SELECT value AS id FROM json_each($ids) EXCEPT SELECT id FROM checklists WHERE user_id = $user',
+    { ids },
   );
   return missing.map(({ id }) => id);
+}
+
+export async function listChecklistIdsInUse(sql) {
+  const used = await sql.all(
+    `SELECT DISTINCT data ->> 'checklistId' AS id FROM records
+     WHERE user_id = $user AND type = 'inspection' AND live AND sync_state = 'synced'`,
+  );
+  return used.map(({ id }) => id);
 }

@@ -29,14 +29,14 @@ export const listUnsettled = (sql, inspectionIds) =>
  * Parents first, and an action's history right behind it. Among one type, deletions go first,
  * since they make room under a limit.
  */
-export const listWaiting = (sql, limit) =>
+export const listWaiting = (sql, limit, inspectionId) =>
   listUnsettledWhere(
     sql,
-    `${IS_WAITING}
+    `${IS_WAITING} AND ($inspectionId IS NULL OR inspection_id = $inspectionId)
      ORDER BY CASE type WHEN 'correctiveAction' THEN id WHEN 'actionEvent' THEN parent_id END,
        instr($types, json_quote(type)), live, rowid
      LIMIT $limit`,
-    { types: Object.keys(RECORD_TYPES), limit },
+    { types: Object.keys(RECORD_TYPES), limit, inspectionId },
   );
 
 export const listRefused = (sql) => listUnsettledWhere(sql, `${IS_REFUSED} ORDER BY rowid`);

@@ -1,5 +1,10 @@
 import { checklistReply, checklistsReply } from '../api/replies.js';
-import { findChecklist, listMissingChecklistIds, putChecklist } from '../database/checklists.js';
+import {
+  findChecklist,
+  listChecklistIdsInUse,
+  listMissingChecklistIds,
+  putChecklist,
+} from '../database/checklists.js';
 import { readValue, writeValue } from '../database/values.js';
 import { oneAtATime } from './oneAtATime.js';
 
@@ -11,18 +16,22 @@ export function createChecklists({ api, db }) {
     return checklist;
   }
 
+  async function downloadMissing(ids) {
+    const missingIds = await db.read((sql) => listMissingChecklistIds(sql, ids));
+    await Promise.all(missingIds.map(download));
+  }
+
   // A checklist is offered only once its items are here, so any on offer can be run offline.
   const refresh = oneAtATime(async () => {
     const { checklists } = await api.get('/checklists', undefined, { reply: checklistsReply });
-    const currentIds = checklists.map(({ id }) => id);
-    const missingIds = await db.read((sql) => listMissingChecklistIds(sql, currentIds));
-    await Promise.all(missingIds.map(download));
+    await downloadMissing(checklists.map(({ id }) => id));
     await db.write((sql) => writeValue(sql, 'checklists', checklists));
     return checklists;
   });
 
   return {
     refresh,
+    keepThoseInUse: async () => downloadMissing(await db.read(listChecklistIdsInUse)),
     list: async () => (await db.read((sql) => readValue(sql, 'checklists'))) ?? refresh(),
     find: async (id) => (await db.read((sql) => findChecklist(sql, id))) ?? download(id),
   };

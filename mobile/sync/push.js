@@ -1,10 +1,10 @@
 import { BOUNDS } from '@toeboard/core/bounds.js';
-import { Problem } from '@toeboard/core/problems.js';
 import { haveSameContent } from '@toeboard/core/records/content.js';
-import { isRefusal } from '../api/errors.js';
+import { attemptAsync } from 'es-toolkit';
+import { isRefusal, problemFrom } from '../api/errors.js';
 import { pushReply } from '../api/replies.js';
 import { outdateSummaries } from '../database/inspections.js';
-import { listWaiting } from '../database/outbox.js';
+import { countUnsettled, listWaiting } from '../database/outbox.js';
 import { findRows, inspectionIdsOf } from '../database/records.js';
 import { cutAfter, firstBatchOf, wireRecordsOf } from './batches.js';
 import { passRefusalsDown } from './refusals.js';
@@ -60,14 +60,13 @@ async function storeResults(sql, batch, results) {
   await outdateSummaries(sql, inspectionIdsOf(rows));
 }
 
-/** Sends every waiting record. What the server refuses is set aside, and the rest go on. */
-export async function push(context) {
+async function pushWaiting(context, inspectionId) {
   const { db, events } = context;
   let isBacklogLeft = true;
   while (isBacklogLeft) {
     const waiting = await db.write(async (sql) => {
       await passRefusalsDown(sql);
-      return listWaiting(sql, BOUNDS.pushRecords + 1);
+      return listWaiting(sql, BOUNDS.pushRecords + 1, inspectionId);
     });
     if (waiting.length === 0) return;
 
@@ -77,8 +76,23 @@ export async function push(context) {
 
     const outcomes = [...results.values()];
     const { error } = outcomes.find((result) => result.error) ?? {};
-    if (error) events.emit('refusal', new Problem(error.code, error));
+    if (error) events.emit('refusal', problemFrom(error));
     // A deletion that did not stand uncovers the unsent work beneath it.
     isBacklogLeft = results.size < waiting.length || outcomes.some((result) => result.record);
+  }
+}
+
+/** Sends every waiting record. What the server refuses is set aside, and the rest go on. */
+export async function push(context) {
+  try {
+    await pushWaiting(context);
+  } catch (error) {
+    // A record that trips a fault in the server must not keep other inspections from their backup.
+    const inspections = await context.db.read(countUnsettled);
+    if (error.code !== 'internal' || inspections.length < 2) throw error;
+    for (const { inspectionId } of inspections) {
+      await attemptAsync(() => pushWaiting(context, inspectionId));
+    }
+    throw error;
   }
 }

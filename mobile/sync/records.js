@@ -1,4 +1,4 @@
-import { Problem } from '@toeboard/core/problems.js';
+import { problemFrom } from '../api/errors.js';
 import { findRows } from '../database/records.js';
 import { applyEdit, writeEdits } from './edits.js';
 import { postRows } from './push.js';
@@ -40,7 +40,7 @@ export function createRecords(context, account) {
     async createOnServer(edit) {
       const record = applyEdit(undefined, edit, currentAuthor());
       const result = (await postRows(context, [{ record }])).get(record.id);
-      if (result.error) throw new Problem(result.error.code, result.error);
+      if (result.error) throw problemFrom(result.error);
       const accepted = result.record ?? { ...record, updatedAt: result.updatedAt };
       await db.write((sql) => storePulled(sql, [accepted]));
       events.emit('counted');

@@ -42,8 +42,10 @@ export function watchConnection(connection, { network, appState }) {
  * once its backoff has passed or the connection has returned.
  * @returns {() => void} Stops syncing.
  */
-export function keepInSync({ sync, events }, connection, { appState }) {
+export function keepInSync({ sync, events }, connection, { appState, network }) {
   let failureCount = 0;
+  let hasSkippedBackoff = false;
+  let isEditHeldBack = false;
   let refreshTimer = null;
   let editTimer = null;
 
@@ -56,24 +58,30 @@ export function keepInSync({ sync, events }, connection, { appState }) {
   function sendSoon() {
     editTimer ??= setTimeout(() => {
       editTimer = null;
-      if (failureCount === 0) sync.sendWork();
+      isEditHeldBack = failureCount > 0;
+      if (!isEditHeldBack) sync.sendWork();
     }, GATHER_EDITS_MS);
   }
 
   function planNextPass(error) {
-    failureCount = error ? failureCount + 1 : 0;
     if (error) {
+      failureCount += 1;
       clearTimeout(refreshTimer);
       refreshTimer = setTimeout(refresh, backoffMs(failureCount, LONGEST_BACKOFF_MS));
+    } else {
+      failureCount = 0;
+      hasSkippedBackoff = false;
+      refreshTimer ??= setTimeout(refresh, REFRESH_MS);
+      if (isEditHeldBack) sendSoon();
     }
-    refreshTimer ??= setTimeout(refresh, REFRESH_MS);
   }
 
-  // A pass that finds the connection back must not start another, or it would skip its backoff.
+  // Only once: a server that answers /health but times out on the rest is owed its backoff too.
   function onConnectionChange(isOnline) {
-    if (!isOnline) return;
-    if (sync.state.getState().passCount === 0) refresh();
-    else failureCount = Math.min(failureCount, 2);
+    if (!isOnline || hasSkippedBackoff || sync.state.getState().passCount > 0) return;
+    hasSkippedBackoff = true;
+    failureCount = 0;
+    refresh();
   }
 
   const unsubscribe = stopAll([
@@ -83,6 +91,9 @@ export function keepInSync({ sync, events }, connection, { appState }) {
     events.on('passEnded', planNextPass),
     connection.online.subscribe(onConnectionChange),
     appState.onForeground(refresh),
+    network.onChange(() => {
+      hasSkippedBackoff = false;
+    }),
   ]);
   refresh();
 

@@ -1,6 +1,6 @@
 import { attemptAsync } from 'es-toolkit';
 import { LONG_TIMEOUT_MS } from '../api/client.js';
-import { isRefusal } from '../api/errors.js';
+import { isOutOfReach, isRefusal } from '../api/errors.js';
 import { thingReply } from '../api/replies.js';
 import { listUploads } from '../database/files.js';
 import { countUnsettled } from '../database/outbox.js';
@@ -14,18 +14,16 @@ export async function retrySends(sql, isWanted) {
   }
 }
 
-/** The oldest queued send whose inspection has no record or photo still on its way. */
-async function findReadySend(sql) {
+/** The queued sends whose inspection has no record or photo still on its way. */
+async function listReadySends(sql) {
   const queued = (await listSends(sql)).filter(({ error }) => !error);
-  if (queued.length === 0) return undefined;
-
   const withRecords = (await countUnsettled(sql)).filter(({ waiting }) => waiting > 0);
   const withPhotos = (await listUploads(sql)).filter(({ isDue }) => isDue);
   const behind = new Set([
     ...withRecords.map(({ inspectionId }) => inspectionId),
     ...withPhotos.flatMap(({ inspectionIds }) => inspectionIds),
   ]);
-  return queued.find(({ inspectionId }) => !behind.has(inspectionId));
+  return queued.filter(({ inspectionId }) => !behind.has(inspectionId));
 }
 
 /** The queue of reports to send. Each has its id from the start, so a retry never mails twice. */
@@ -33,29 +31,38 @@ export function createSends({ api, db, clock, events, services }) {
   /** By id, the outcome of each send that someone is waiting for. */
   const awaited = new Map();
 
+  /** @returns {Promise<Error | null>} What went wrong, if the send is to be tried again. */
   async function submit({ id, inspectionId, request }) {
     const options = { reply: thingReply, timeout: LONG_TIMEOUT_MS };
     const [error, submission] = await attemptAsync(() =>
       api.post(`/inspections/${inspectionId}/submit`, request, options),
     );
-    if (error && !isRefusal(error)) throw error;
+    if (isOutOfReach(error)) throw error;
+    if (error && !isRefusal(error)) return error;
 
     if (error && !awaited.has(id)) {
       await db.write((sql) => setSendError(sql, id, error.toJSON()));
       events.emit('refusal', error);
-      return;
+      return null;
     }
     await db.write((sql) => forgetSend(sql, id));
     if (submission) events.emit('sent', { submission, wasAwaited: awaited.has(id) });
     if (awaited.has(id)) awaited.set(id, { error, submission });
+    return null;
   }
 
   return {
-    /** @returns {Promise<boolean>} Whether any was tried. */
+    /** Resolves to whether there were any. One that fails does not hold up the others. */
     sendReady: oneAtATime(async () => {
-      let wasAnyTried = false;
-      for (let send; (send = await db.read(findReadySend)); wasAnyTried = true) await submit(send);
-      return wasAnyTried;
+      const ready = await db.read(listReadySends);
+      let setback = null;
+      for (const { id } of ready) {
+        // Read again, since a send may be canceled while those before it go out.
+        const send = (await db.read(listReadySends)).find((current) => current.id === id);
+        if (send) setback = (await submit(send)) ?? setback;
+      }
+      if (setback) throw setback;
+      return ready.length > 0;
     }),
 
     /**

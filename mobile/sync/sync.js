@@ -4,6 +4,9 @@ import { oneAtATime } from './oneAtATime.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
 
+/** Like `Promise.all`, but it leaves nothing running when one fails. */
+const together = (...work) => Promise.allSettled(work).then(() => Promise.all(work));
+
 /**
  * A pass sends records, then photos, then reports. Passes may overlap while each step runs one at
  * a time, so a new answer never waits behind a slow photo.
@@ -19,7 +22,7 @@ export function createSync(context, { account, checklists, conflicts, photos, se
   });
 
   async function sendReports() {
-    if (await sends.sendReady()) await Promise.all([exchangeRecords(), account.refresh()]);
+    if (await sends.sendReady()) await together(exchangeRecords(), account.refresh());
   }
 
   /** A step that fails holds up no later one, unless the server is out of reach. */
@@ -48,9 +51,11 @@ export function createSync(context, { account, checklists, conflicts, photos, se
     now: () =>
       runPass([
         account.refresh,
-        () => Promise.all([exchangeRecords(), checklists.refresh()]),
+        // Side by side, so that a long first pull does not keep a new device from starting work.
+        () => together(exchangeRecords(), checklists.refresh()),
         uploads.sendWaiting,
         sendReports,
+        checklists.keepThoseInUse,
         photos.keepLogo,
         photos.removeUnused,
       ]),

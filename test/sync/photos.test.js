@@ -1,0 +1,120 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { anObservation, aPhoto } from '@toeboard/core/test/support/records.js';
+import { range } from 'es-toolkit';
+import { aJpeg } from '../../server/test/support/images.js';
+import { startTestServer } from '../../server/test/support/testServer.js';
+import { aCrew, ALL_BACKED_UP } from '../support/crew.js';
+import { dropRequest, failWith500 } from '../support/phone.js';
+
+const server = await startTestServer();
+after(() => server.stop());
+
+const UPLOAD = /POST \/media/;
+
+async function aFindingToPhotograph() {
+  const crew = await aCrew(server);
+  const { phone, inspection } = crew;
+  const finding = anObservation(inspection);
+  await phone.save(inspection, finding);
+
+  async function attach(bytes) {
+    const sha256 = await phone.workspace.photos.store(bytes ?? (await aJpeg()));
+    const photo = aPhoto(finding, { sha256 });
+    await phone.save(photo);
+    return photo;
+  }
+  return { ...crew, attach };
+}
+
+for (const [trouble, interceptor] of [
+  ['fails', failWith500],
+  ['times out while the server answers', dropRequest],
+]) {
+  test(`an upload that ${trouble} is retried three times, then waits for Retry`, async () => {
+    const { phone, attach, colleaguesPhone } = await aFindingToPhotograph();
+    const bytes = await aJpeg();
+    const { sha256 } = await attach(bytes);
+    phone.intercept(UPLOAD, interceptor);
+    for (let pass = 0; pass < 6; pass += 1) await phone.trySync();
+    assert.equal(phone.sent(UPLOAD).length, 4);
+
+    phone.mend();
+    await phone.restart();
+    assert.deepEqual(await phone.counts(), { ...ALL_BACKED_UP, failedCount: 1 });
+    await phone.workspace.uploads.retry(sha256);
+    await phone.sync();
+
+    const colleague = await colleaguesPhone();
+    assert.deepEqual(Buffer.from(await colleague.workspace.photos.read(sha256)), bytes);
+    colleague.services.network.setConnected(false);
+    assert.match(await colleague.workspace.photos.uriOf(sha256, { small: true }), /^data:image/);
+  });
+}
+
+test('no retry is spent while offline', async () => {
+  const { phone, attach } = await aFindingToPhotograph();
+  await attach();
+  phone.services.network.setConnected(false);
+  for (let pass = 0; pass < 6; pass += 1) {
+    await assert.rejects(phone.workspace.uploads.sendWaiting(), { code: 'unreachable' });
+  }
+
+  phone.services.network.setConnected(true);
+  await phone.sync();
+  assert.deepEqual(await phone.counts(), ALL_BACKED_UP);
+});
+
+test('three photos taken and two removed make one upload, one file and a count of 1', async () => {
+  const { phone, attach, inspection, onServer } = await aFindingToPhotograph();
+  const [, ...removed] = await Promise.all(range(3).map(() => attach()));
+  await Promise.all(removed.map(phone.remove));
+  await phone.sync();
+  assert.equal(phone.services.files.stored.size, 3, 'Undo still needs them');
+
+  server.clock.advance({ hours: 2 });
+  await phone.sync();
+  assert.equal(phone.sent(UPLOAD).length, 1);
+  assert.equal(phone.services.files.stored.size, 1);
+  assert.equal((await onServer(inspection)).inspection.photoCount, 1);
+});
+
+test('the only copy of a photo is never cleaned away, however long it waits', async () => {
+  const { phone, attach } = await aFindingToPhotograph();
+  await attach();
+  phone.intercept(UPLOAD, failWith500);
+  for (let week = 0; week < 8; week += 1) {
+    server.clock.advance({ days: 7 });
+    await phone.trySync();
+  }
+  assert.equal(phone.services.files.stored.size, 1);
+});
+
+test('a file that the server refuses fails at once with the reason, and the next one goes', async () => {
+  const { phone, attach, inspection, onServer } = await aFindingToPhotograph();
+  await attach(Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'));
+  const good = await attach();
+  const fractions = [];
+  phone.workspace.uploads.progress.subscribe(({ sha256, fraction }) => {
+    if (sha256 === good.sha256) fractions.push(fraction);
+  });
+  await phone.sync();
+
+  assert.match((await phone.work()).failedUploads[0].error.message, /JPEG/);
+  assert.ok((await onServer(inspection)).records.find(({ id }) => id === good.id).remoteKey);
+  assert.deepEqual([fractions[0], fractions.at(-1)], [0, 1]);
+});
+
+test('a slow upload does not hold up the next edit', async () => {
+  const { phone, attach, inspection, onServer } = await aFindingToPhotograph();
+  await attach();
+  let siteNameDuringUpload;
+  phone.intercept(UPLOAD, async (deliver) => {
+    await phone.edit(inspection, { siteName: 'Sent first' });
+    await phone.workspace.sync.exchangeRecords();
+    siteNameDuringUpload = (await onServer(inspection)).inspection.siteName;
+    return deliver();
+  });
+  await phone.sync();
+  assert.equal(siteNameDuringUpload, 'Sent first');
+});
