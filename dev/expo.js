@@ -9,12 +9,21 @@ import { retry } from 'es-toolkit';
 const PROJECT = path.join(import.meta.dirname, 'mobile');
 const CLI = createRequire(path.join(PROJECT, 'index.js')).resolve('expo/bin/cli');
 
+/** Asks until Expo answers. If Expo ends first, so does this process. */
+const askExpo = (url, options) =>
+  retry(
+    async () => {
+      const response = await fetch(url, options);
+      return { ok: response.ok, text: await response.text() };
+    },
+    { delay: 250 },
+  );
+
 /** Metro bundles on demand. Asking now means that the app opens at once later. */
 async function bundleWebApp(url) {
-  const page = await retry(() => fetch(url, { headers: { Accept: 'text/html' } }), { delay: 250 });
-  const [, script] = (await page.text()).match(/src="([^"]+\.bundle[^"]*)"/);
-  const bundle = await fetch(new URL(script, url));
-  await bundle.arrayBuffer();
+  const page = await askExpo(url, { headers: { Accept: 'text/html' } });
+  const [, script] = page.text.match(/src="([^"]+\.bundle[^"]*)"/);
+  const bundle = await askExpo(new URL(script, url));
   if (!bundle.ok) throw new SetupError('The app could not be bundled. Expo says why above.');
 }
 
@@ -37,7 +46,9 @@ export function startExpo({ port, serverUrlForPhones }) {
   process.once('exit', () => expo.kill());
   const ended = once(expo, 'exit');
   const failure = new Promise((_, reject) => {
-    expo.once('exit', (code) => code && reject(new SetupError('Expo stopped. It says why above.')));
+    expo.once('exit', (code) => {
+      if (code !== 0 && !expo.killed) reject(new SetupError('Expo stopped unexpectedly.'));
+    });
   });
 
   // Expo's greeting names its own address, where there is no API, so its output is shown only later.
