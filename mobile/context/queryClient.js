@@ -17,7 +17,16 @@ export const createQueryClient = () =>
 /** A query's `meta` names what it depends on: always (`watch`), or after a failure (`retryOn`). */
 const topicsOf = ({ meta, state }) => (state.error && meta?.retryOn) || (meta?.watch ?? []);
 
-/** A read in flight may be from before the change, so it is started again. */
+/** A read in flight is shown first, so that a stream of changes cannot keep a list from drawing. */
+async function refetchWhenIdle(queryClient, query) {
+  if (query.state.fetchStatus !== 'idle') await Promise.allSettled([query.promise]);
+  await queryClient.invalidateQueries(
+    { queryKey: query.queryKey, exact: true },
+    { cancelRefetch: false },
+  );
+}
+
+/** A read in flight is dropped, since it would undo on screen the edits made after it began. */
 function reload(queryClient, query) {
   query.cancel({ revert: true });
   queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
@@ -33,7 +42,9 @@ export function keepQueriesFresh(queryClient, { events, records }) {
 
   function onChange({ topics, rows }) {
     const isWatching = (query) => topicsOf(query).some((topic) => topics.has(topic));
-    cache.findAll({ predicate: isWatching }).forEach((query) => reload(queryClient, query));
+    cache
+      .findAll({ predicate: isWatching })
+      .forEach((query) => refetchWhenIdle(queryClient, query));
 
     for (const query of openInspections()) {
       const own = rows.filter(({ inspectionId }) => inspectionId === query.queryKey[1]);

@@ -12,11 +12,20 @@ import { useWorkspace } from './useWorkspace.js';
 
 const PAGE_SIZE = 50;
 
-async function readLocal({ db, inspections, sync }, filters) {
+function untilFirstPage({ events, sync }) {
+  let stopListening;
+  const stored = new Promise((resolve) => {
+    stopListening = events.on('change', ({ topics }) => topics.has('inspection') && resolve());
+  });
+  return Promise.race([stored, sync.exchangeRecords()]).finally(stopListening);
+}
+
+async function readLocal(workspace, filters) {
+  const { db, inspections } = workspace;
   let found = await inspections.list(filters);
   // A new device does not say that there are none before it has asked.
   if (found.length === 0 && !(await db.read((sql) => readValue(sql, 'cursor')))) {
-    await sync.exchangeRecords();
+    await untilFirstPage(workspace);
     found = await inspections.list(filters);
   }
   const hasMore = found.length === filters.limit;
@@ -60,7 +69,7 @@ export function useInspectionList({ status = null, search = '', archived = false
 
   const local = useLocalQuery({
     key: ['inspectionList', filters],
-    watch: STATUS_TOPICS,
+    watch: [...STATUS_TOPICS, 'cursor'],
     queryFn: () => readLocal(workspace, filters),
     placeholderData: keepPreviousData,
   });

@@ -1,6 +1,7 @@
 import { once, retry } from 'es-toolkit';
 import { openDatabaseAsync } from 'expo-sqlite';
 
+const CACHE_KIB = 32_000;
 const LOCK = 'toeboard-database';
 // After a reload, the page that was here before needs a moment to let go.
 const PATIENCE_MS = 1000;
@@ -46,7 +47,10 @@ export const sqlite = {
     await becomeTheOnlyTab();
     const database = await openDatabaseAsync('toeboard.db');
     // No other connection exists, so the journal and the cache can be kept between transactions.
-    await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY');
+    await database.execAsync(`
+      PRAGMA locking_mode = EXCLUSIVE;
+      PRAGMA cache_size = -${CACHE_KIB};
+      PRAGMA temp_store = MEMORY`);
     return database;
   },
 };

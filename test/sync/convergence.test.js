@@ -5,6 +5,7 @@ import { sealOf } from '@toeboard/core/inspections/seal.js';
 import { parentIdOf } from '@toeboard/core/records/types.js';
 import { anAction, anObservation } from '@toeboard/core/test/support/records.js';
 import { chunk, differenceBy, range, sortBy } from 'es-toolkit';
+import { findRows } from '../../mobile/database/records.js';
 import { findRecords } from '../../server/data/records.js';
 import { startTestServer } from '../../server/test/support/testServer.js';
 import { editFor, MISHAPS, stepsFor, versionOf } from '../support/chaos.js';
@@ -30,6 +31,13 @@ const versionsShownBy = (record) =>
     ? [versionOf(record), versionOf({ ...record, deleted: true })]
     : [versionOf(record)];
 
+/** Removing one's own unsent answer or action does not speak of a colleague's with the same id. */
+async function takesBackOwnDraft(phone, { type, id, deleted }) {
+  if (!deleted || !['itemResponse', 'correctiveAction'].includes(type)) return false;
+  const rows = await phone.workspace.db.read((sql) => findRows(sql, [id]));
+  return rows.get(id).serverRecord === null;
+}
+
 /** Plays a seed's steps. Gives every version that was saved, and those that a later edit saw. */
 async function play(seed, phones, inspection, items) {
   const saved = [];
@@ -48,6 +56,7 @@ async function play(seed, phones, inspection, items) {
     const isEdited = ({ id }) => id === change.id;
     const swept = differenceBy(shownOf(before), shownOf(now), ({ id }) => id);
     saved.push(now.find(isEdited));
+    if (await takesBackOwnDraft(phone, change)) replaced.push(versionOf(change));
     const seen = [...before.filter(isEdited), ...swept].flatMap(versionsShownBy);
     replaced.push(...seen.filter((version) => version !== versionOf(saved.at(-1))));
   }
