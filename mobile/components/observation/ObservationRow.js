@@ -14,7 +14,7 @@ export function ObservationRow({ observation, photos = [], isRepeat, onPress }) 
       {photos.length > 0 && <Thumbnail photo={photos[0]} size={52} />}
       <Stack grow gap="xs">
         <FindingBadges severity={observation.severity} isRepeat={isRepeat}>
-          {observation.syncState === 'failed' && <SyncMark compact record={observation} />}
+          <SyncMark compact record={observation} />
         </FindingBadges>
         <Text variant="detail" color="muted" numberOfLines={1}>
           {observation.notes || 'No notes'}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { isSigned } from '../../utils/isSigned.js';
+import { SyncMark } from '../sync/SyncMark.js';
 import { Notice } from '../ui/Notice.js';
 
 const LOCKED = { tone: 'neutral', icon: 'lock-closed-outline' };
@@ -9,13 +10,15 @@ const BY_STATUS = {
 };
 const SIGNED = { message: 'This inspection is signed. Any change voids the signatures.' };
 
-/** Says why an inspection cannot be edited, or what an edit would cost. */
+const findRefused = ({ inspection, responses, signatures }) =>
+  [inspection, ...responses, ...signatures].find(({ syncState }) => syncState === 'failed');
+
+/** Says why an inspection's edits were refused or cannot be made, or what one would cost. */
 export function StandingNotice({ content, status, style }) {
   const notice = BY_STATUS[status] ?? (isSigned(content) && SIGNED);
-  if (!notice) return null;
+  const refused = findRefused(content);
+  if (!notice && !refused) return null;
   return (
-    <View style={style}>
-      <Notice {...notice} />
-    </View>
+    <View style={style}>{refused ? <SyncMark record={refused} /> : <Notice {...notice} />}</View>
   );
 }
