@@ -20,9 +20,11 @@ function contentAfter(stored, edit, { user, now }) {
 
   // A derived id, such as an answer's, is used again after its record was removed.
   const startsAfresh = !stored || (stored.deleted && parentIdOf(edit));
-  const { madeAt } = RECORD_TYPES[edit.type];
-  const start = startsAfresh ? { ...(madeAt && { [madeAt]: now }) } : stored;
+  const start = startsAfresh ? {} : stored;
   const fields = { ...start, ...omitBy(edit, isUndefined), updatedAt: now };
+  // This is sealed, so it cannot be left for the server to fill in after someone has signed.
+  const { madeAt } = RECORD_TYPES[edit.type];
+  if (madeAt) fields[madeAt] ??= start[madeAt] ?? now;
   const { baseUpdatedAt, ...parsed } = parseRecord(fields);
   if (stored) checkIdentity(stored, parsed);
   // An edit may foretell a field of the server's, such as who closed an action, to show offline.

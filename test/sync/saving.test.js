@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { sealOf } from '@toeboard/core/inspections/seal.js';
 import { anAction, anAnswer, anObservation, aPhoto } from '@toeboard/core/test/support/records.js';
 import { pick } from 'es-toolkit';
 import { uploadChecklist } from '../../server/test/support/checklists.js';
@@ -31,6 +32,18 @@ test('work saved offline outlasts a restart, syncs, and comes back on a new devi
   const [restored] = await (await Phone.of(server, admin)).list();
   assert.deepEqual(summaryOf(restored), { ...expected, syncState: 'synced' });
   assert.deepEqual(restored.actions, [{ status: 'open', dueDate: '2024-01-09' }]);
+});
+
+test('the seal made offline is the server’s, also of records saved with no time', async () => {
+  const { phone, newInspection, onServer } = await aCrew(server);
+  const inspection = newInspection({ startedAt: null });
+  const finding = anObservation(inspection, { createdAt: null });
+  await phone.save(inspection, finding);
+  await phone.save({ ...finding, notes: ' Pasted\u0000 <6 ft & rising> 🚧 ' });
+  const seal = sealOf(await phone.contentOf(inspection));
+
+  await phone.sync();
+  assert.equal((await onServer(inspection)).inspection.contentHash, seal);
 });
 
 test('partial edits made at once are all kept, and one bad edit saves none of its batch', async () => {

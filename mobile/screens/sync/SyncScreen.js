@@ -12,7 +12,7 @@ import { QueryState } from '../../components/ui/QueryState.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { SectionTitle } from '../../components/ui/SectionTitle.js';
 import { useSync, useUnsettledWork } from '../../hooks/useSync.js';
-import { showErrorToast } from '../../services/toast.js';
+import { showErrorToast, showToast } from '../../services/toast.js';
 
 function Section({ title, color, children }) {
   if (Children.toArray(children).length === 0) return null;
@@ -53,7 +53,7 @@ export function SyncScreen() {
   const work = useUnsettledWork();
   const manualSync = useMutation({
     mutationFn: sync.syncNow,
-    onSuccess: (setback) => setback && showErrorToast(setback),
+    onSuccess: (setback) => (setback ? showErrorToast(setback) : showToast('Sync finished.')),
   });
 
   return (
