@@ -1,10 +1,10 @@
-import { tz } from '@date-fns/tz';
+import { tz, TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
 // A calendar date (`YYYY-MM-DD`) parses as midnight UTC, so it is only ever reckoned in UTC.
-const IN_UTC = { in: tz('UTC') };
+export const IN_UTC = { in: tz('UTC') };
 const ISO_DATE = 'yyyy-MM-dd';
 
 /**
@@ -17,6 +17,12 @@ export const formatMoment = (moment, pattern, timeZone) =>
 
 /** The calendar date that it is in `timeZone` at `moment`. */
 export const dateIn = (moment, timeZone) => formatMoment(moment, ISO_DATE, timeZone);
+
+/** The moment at which it is `hour` o'clock on `date` in `timeZone`. */
+export function momentOn(date, timeZone, hour = 0) {
+  const [year, month, day] = date.split('-').map(Number);
+  return new Date(new TZDate(year, month - 1, day, hour, timeZone)).toISOString();
+}
 
 export const addCalendarDays = (date, days) => format(addDays(date, days, IN_UTC), ISO_DATE);
 

@@ -1,5 +1,6 @@
 import { ACCOUNT_ROUTES } from './account.js';
 import { ACTION_ROUTES } from './actions.js';
+import { ANALYTICS_ROUTES } from './analytics.js';
 import { AUTH_ROUTES } from './auth.js';
 import { CHECKLIST_ROUTES } from './checklists.js';
 import { FIX_LINK_ROUTES } from './fixLinks.js';
@@ -32,4 +33,5 @@ export const ROUTES = [
   ...INSPECTION_ROUTES,
   ...ACTION_ROUTES,
   ...FIX_LINK_ROUTES,
+  ...ANALYTICS_ROUTES,
 ];

@@ -11,6 +11,14 @@ export const withinReachOf = (user) => (query) => {
 export const visibleTo = (user) => (query) =>
   query.modify(withinReachOf(user)).where('inspections.deleted', false);
 
+/** @param {string} site A site's name, whoever the client, or one site's key. */
+export const atSite = (site) => (query) => {
+  const anyClient = `${looseName(site)} `;
+  // The key of a site with no client is also how the keys of its namesakes begin.
+  if (site === anyClient) query.where('siteKey', site);
+  else query.whereRaw('(site_key = ? or starts_with(site_key, ?))', [site, anyClient]);
+};
+
 export const findInspection = (db, user, id) =>
   selectRecords(db, INSPECTIONS).modify(visibleTo(user)).where({ id }).first();
 

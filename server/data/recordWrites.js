@@ -2,6 +2,7 @@ import { siteKeyOf } from '@toeboard/core/inspections/sites.js';
 import { groupBy, sumBy, union } from 'es-toolkit';
 import { answersRow, UPSERT_ANSWERS } from './answers.js';
 import { toColumn } from './database.js';
+import { outcomeRows, UPSERT_OUTCOMES } from './outcomes.js';
 import { CHILD_TABLES, INSPECTIONS } from './recordTables.js';
 
 const WRITTEN_ONCE = ['id', 'company_id', 'inspection_id', 'first_stamp'];
@@ -34,6 +35,7 @@ const childWriters = CHILD_TABLES.map((table) => writerFor(table, ['company_id',
 const UPSERTS = [
   inspectionWriter.upsert,
   UPSERT_ANSWERS,
+  UPSERT_OUTCOMES,
   ...childWriters.map(({ upsert }) => upsert),
 ];
 const SAVE = `
@@ -41,7 +43,9 @@ const SAVE = `
   select (${UPSERTS.map((_, n) => `(select count(*) from saved_${n})`).join(' + ')})::int as count`;
 
 /** One list of rows for each of the upserts. */
-function rowsOf({ after: { inspection }, records, unsaved }) {
+function rowsOf(change) {
+  const { records, unsaved } = change;
+  const { inspection } = change.after;
   const unsavedOf = groupBy(unsaved, (record) => record.type);
   const home = { company_id: inspection.companyId, inspection_id: inspection.id };
   const derived = {
@@ -53,6 +57,7 @@ function rowsOf({ after: { inspection }, records, unsaved }) {
   return [
     [inspectionWriter.toRow(inspection, derived)],
     unsavedOf.itemResponse ? [answersRow(inspection.id, responses)] : [],
+    outcomeRows(change),
     ...childWriters.map(({ type, toRow }) => unsavedOf[type]?.map((one) => toRow(one, home)) ?? []),
   ];
 }

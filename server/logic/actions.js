@@ -16,7 +16,7 @@ const itemsById = memoize((items) => keyBy(items, (item) => item.id), { cache: n
 /** The company's time zone, and the date that it is there. */
 export const calendarOf = ({ timeZone }, now) => ({ timeZone, today: dateIn(now, timeZone) });
 
-const calendarFor = async ({ db, clock }, user) =>
+export const calendarFor = async ({ db, clock }, user) =>
   calendarOf(await findCompany(db, user.companyId), clock.now());
 
 async function present(db, { urgency, ...row }) {

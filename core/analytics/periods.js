@@ -1,0 +1,45 @@
+import { add } from 'date-fns/add';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfYear } from 'date-fns/startOfYear';
+import { addCalendarDays, calendarDaysBetween, dateIn, formatMoment, IN_UTC } from '../dates.js';
+
+/** @typedef {'day' | 'week' | 'month' | 'year'} Unit Weeks start on Monday. */
+
+// A trend is drawn in the first unit whose `upToDays` covers it.
+const UNITS = {
+  day: { startOf: startOfDay, upToDays: 31, pattern: 'MMM d' },
+  week: { startOf: startOfISOWeek, upToDays: 100, pattern: 'MMM d' },
+  month: { startOf: startOfMonth, upToDays: 1100, pattern: 'MMM' },
+  year: { startOf: startOfYear, upToDays: Infinity, pattern: 'yyyy' },
+};
+
+/** The first day of the period that holds `date`, or of the one `offset` periods on. */
+export const periodStart = (date, unit, offset = 0) =>
+  dateIn(add(UNITS[unit].startOf(date, IN_UTC), { [`${unit}s`]: offset }), 'UTC');
+
+/** The last whole period before the one that holds `date`. */
+export const previousPeriod = (date, unit) => ({
+  from: periodStart(date, unit, -1),
+  to: addCalendarDays(periodStart(date, unit), -1),
+});
+
+/** @returns {{ unit: Unit, starts: string[] }} The periods of a trend between two dates. */
+export function trendPeriods(first, last) {
+  const days = calendarDaysBetween(first, last);
+  const unit = Object.keys(UNITS).find((name) => days < UNITS[name].upToDays);
+  const starts = [];
+  for (let start = periodStart(first, unit); start <= last; start = periodStart(start, unit, 1)) {
+    starts.push(start);
+  }
+  return { unit, starts };
+}
+
+/** A short name for each point of a trend. Months get their year once a name could come twice. */
+export function trendLabels({ trend, trendUnit }) {
+  const needsYear =
+    trendUnit === 'month' && calendarDaysBetween(trend[0].date, trend.at(-1).date) >= 365;
+  const pattern = needsYear ? 'MMM yyyy' : UNITS[trendUnit].pattern;
+  return trend.map(({ date }) => formatMoment(date, pattern, 'UTC'));
+}

@@ -1,0 +1,16 @@
+const PARAGRAPHS = /(?:\(\w+\))+$/;
+
+/**
+ * What an item's deficiencies are counted under: `1926.501` for `1926.501(b)(1)`, as in OSHA's own
+ * list of the most cited standards. A company's own rule, with no code, counts under its section.
+ */
+export const standardOf = ({ standardCode, section }) =>
+  standardCode.replace(PARAGRAPHS, '').trim() || section;
+
+/** @param {string} standard A whole standard, or the code of one of its paragraphs. */
+export const citesStandard = (item, standard) =>
+  standard === item.standardCode || standard === standardOf(item);
+
+/** `1926.501 Fall protection` */
+export const describeStandard = ({ standard, section }) =>
+  standard === section ? section : `${standard.replace(/^29 CFR /, '')} ${section}`;
