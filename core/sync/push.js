@@ -1,4 +1,5 @@
 import { compact, groupBy, sortBy, uniq } from 'es-toolkit';
+import { tellsOfAnEdit } from '../actions/eventKinds.js';
 import { invalidField, Problem } from '../problems.js';
 import { haveSameContent } from '../records/content.js';
 import { parentIdOf, RECORD_TYPES } from '../records/types.js';
@@ -77,6 +78,8 @@ class Push {
     else if (incoming.deleted) return {};
     else if (parentId && home?.get(parentId).type !== RECORD_TYPES[incoming.type].parent.type) {
       throw home ? refusal('out_of_reach') : this.#orphaned(parentId);
+    } else if (tellsOfAnEdit(incoming) && this.#refusals.has(parentId)) {
+      throw this.#orphaned(parentId);
     }
 
     const change = home ?? this.#start(incoming);

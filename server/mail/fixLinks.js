@@ -47,7 +47,7 @@ export function updateMail(view, action, event, url) {
     blocks: [
       event.text && `“${event.text}”`,
       ...actionList([{ ...action, siteName: view.inspection.siteName }], view.calendar),
-      { button: { label: 'View the item', url } },
+      { button: { label: 'View the item', url: `${url}#item-${action.id}` } },
       { note: ABOUT_THE_LINK },
     ],
     footer: footerOf(view),

@@ -39,12 +39,14 @@ progress::-webkit-progress-bar { background: none; }
 progress::-webkit-progress-value { background: var(--success); }
 progress::-moz-progress-bar { background: var(--success); }
 
-.citation a { display: inline-block; margin-block: -11px; padding-block: 11px; font-weight: 600; }
+.citation a, .latest a, .history a, .notice a { display: inline-block; margin-block: -11px; padding-block: 11px; font-weight: 600; }
 .photos { display: grid; grid-template-columns: repeat(auto-fit, minmax(40%, 1fr)); gap: 8px; }
 .photos figcaption { margin-bottom: 4px; font-size: 0.875rem; font-weight: 600; }
-.photos a { position: relative; display: block; width: fit-content; }
-.photos img { display: block; max-width: 100%; max-height: 20rem; border-radius: 8px; }
-.photos svg { position: absolute; top: 0; left: 0; }
+/* A frame holds each photo's place, so that nothing moves as they load. */
+.frame { display: grid; place-items: center; max-width: 26rem; aspect-ratio: 4 / 3; overflow: hidden; border-radius: 8px; background: var(--neutralTint); container-type: size; }
+.frame span { position: relative; }
+.frame img { display: block; max-width: 100%; max-height: 100cqh; }
+.frame svg { position: absolute; top: 0; left: 0; }
 
 summary { cursor: pointer; }
 .history summary { padding: 11px 0; color: var(--primary); }
@@ -59,11 +61,13 @@ summary { cursor: pointer; }
 .reply[open] > .button { padding-inline: 0; border: 0; border-top: 1px solid var(--line); border-radius: 0; background: none; color: var(--text); font-size: 1.0625rem; text-align: left; }
 label { display: block; margin-bottom: 4px; }
 input, textarea { display: block; width: 100%; min-height: 48px; padding: 11px 12px; border: 1px solid var(--fieldBorder); border-radius: 8px; background: var(--card); color: inherit; font: inherit; }
+input:focus-visible, textarea:focus-visible { outline-offset: -1px; }
+:is(input, textarea) + p { margin-top: 4px; }
 textarea { resize: vertical; }
 input[type='file'] { padding: 4px; border-style: dashed; color: var(--muted); font-size: 0.875rem; }
 ::file-selector-button { min-height: 44px; margin-right: 10px; padding: 0 12px; border: 0; border-radius: 6px; background: var(--primaryTint); color: var(--primary); font: inherit; font-weight: 600; }
 [aria-invalid='true'] { border: 2px solid var(--danger); }
-.error { margin-top: 4px; color: var(--danger); font-size: 0.875rem; font-weight: 600; }
+.error { color: var(--danger); font-size: 0.875rem; font-weight: 600; }
 @media (min-width: 600px) {
   .card { padding: 24px; }
   .buttons { grid-template-columns: repeat(auto-fit, minmax(0, 1fr)); }

@@ -137,6 +137,23 @@ test('when an edit loses its conflict, the history ends on what stands', async (
   assert.equal((await readHistory(admin, action)).at(-1), 'Due date moved to Jan 9, 2024');
 });
 
+test('a refused edit leaves no history, though a comment sent with it is kept', async () => {
+  const action = await raise();
+  const outsider = await server.addInspector(admin, { groupIds: [] });
+  const assigning = changeAction(
+    action,
+    { assigneeId: outsider.user.id },
+    editorFor(server, admin, [outsider.user]),
+  );
+
+  const [{ error }] = await saveEdits(admin, [...assigning, anEvent(action)]);
+
+  assert.equal(error.fields.assigneeId, 'Choose someone who can see this inspection');
+  assert.deepEqual((await readHistory(admin, action)).slice(1), [
+    'Comment: Rails are on order. [Sample Admin]',
+  ]);
+});
+
 test('a client cannot push a blank comment, or an entry that only the server writes', async () => {
   const action = await raise();
   const entries = [{ text: ' ' }, { kind: 'fix_reported' }, { kind: 'notified' }];

@@ -1,7 +1,7 @@
 import { dueBadgeOf } from '@toeboard/core/actions/dueDates.js';
 import { INTERNAL_EVENT_KINDS } from '@toeboard/core/actions/eventKinds.js';
 import { fixPhotosOf, historyOf, isRejection } from '@toeboard/core/actions/history.js';
-import { isClosed, isReadyToVerify } from '@toeboard/core/actions/status.js';
+import { isClosed, isReadyToVerify, needsFixing } from '@toeboard/core/actions/status.js';
 import { html } from '@toeboard/core/html.js';
 import { severityOf } from '@toeboard/core/inspections/severity.js';
 import { marksSvg } from '@toeboard/core/reports/drawings.js';
@@ -18,10 +18,12 @@ const isUploaded = ({ remoteKey }) => Boolean(remoteKey);
 const photo = ({ sha256, marks, caption }, label, base) =>
   html`<figure>
     <figcaption>${label}</figcaption>
-    <a href="${base}/photos/${sha256}">
-      <img src="${base}/photos/${sha256}" alt="${label}: ${caption || 'photo'}" loading="lazy" />
-      ${marks && marksSvg(marks, OVER_PHOTO)}
-    </a>
+    <a class="frame" href="${base}/photos/${sha256}"
+      ><span>
+        <img src="${base}/photos/${sha256}" alt="${label}: ${caption || 'photo'}" loading="lazy" />
+        ${marks && marksSvg(marks, OVER_PHOTO)}
+      </span></a
+    >
     ${caption && html`<p class="muted">${caption}</p>`}
   </figure>`;
 
@@ -43,12 +45,15 @@ function finding({ observation, item, title }) {
   ];
 }
 
-const entry = ({ headline, text, byline }) =>
+const entry = ({ headline, text, byline, event }, base) =>
   html`<p><strong>${headline}${text && ':'}</strong> ${lines(text)}</p>
-    <p class="muted">${byline}</p>`;
+    <p class="muted">
+      ${byline}
+      ${isUploaded(event) && html`<a href="${base}/photos/${event.sha256}">View photo</a>`}
+    </p>`;
 
 /** The last word on the item stands in the open. All the rest is a tap away. */
-function history(action, calendar) {
+function history(action, calendar, base) {
   const entries = historyOf(action.events, calendar)
     .filter(({ kind }) => !INTERNAL_EVENT_KINDS.includes(kind))
     .reverse();
@@ -57,23 +62,25 @@ function history(action, calendar) {
   );
   const comment = entries.find((one) => one === verdict || one.kind === 'comment');
   const latest = compact([verdict, comment !== verdict && comment]);
-  return html`${latest.map((one) => html`<div class="latest ${one.tone}">${entry(one)}</div>`)}
+  return html`${latest.map((one) => html`<div class="latest ${one.tone}">${entry(one, base)}</div>`)}
     <details class="history">
       <summary>History (${entries.length})</summary>
       <ol>
-        ${entries.map((one) => html`<li>${entry(one)}</li>`)}
+        ${entries.map((one) => html`<li>${entry(one, base)}</li>`)}
       </ol>
     </details>`;
 }
 
-function thanks(action, { companyName }, { sent }) {
+function thanks(action, { companyName, actions }, { sent }) {
   if (sent.actionId !== action.id) return null;
   const text =
     sent.kind === 'comment'
       ? `Your comment was sent to ${companyName}.`
       : isReadyToVerify(action) &&
         `Thank you. ${companyName} has been told, and will verify the fix.`;
-  return text && html`<p class="notice success" id="sent" role="status">${text}</p>`;
+  const next = actions.find((other) => other !== action && needsFixing(other));
+  const onward = next && html`<a href="#item-${next.id}">Next item to fix</a>`;
+  return text && html`<p class="notice success" id="sent" role="status">${text} ${onward}</p>`;
 }
 
 /** @param {import('./page.js').PageState & { isOnlyTask: boolean }} state */
@@ -90,7 +97,7 @@ export function itemCard(action, view, state) {
       <h3>${action.title}</h3>
     </div>
     <div class="badges">${badge(severityOf(action.severity))} ${badge(standing)}</div>
-    ${finding(action)} ${photos(action, state.base)} ${history(action, view.calendar)}
+    ${finding(action)} ${photos(action, state.base)} ${history(action, view.calendar, state.base)}
     ${(draft || !isClosed(action)) && replyForm(action, view, { ...state, draft })}
   </article>`;
 }

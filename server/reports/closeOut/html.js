@@ -26,6 +26,8 @@ td .badge { margin: 0.1rem 0.3rem 0.1rem 0; }
 .finding table { margin-top: 1rem; font-size: 0.92rem; }
 .finding th, .finding td { padding-block: 0.3rem; }
 .finding tr:last-child td { border-bottom: 0; }
+td figure { display: block; margin-top: 0.3rem; }
+td .picture img { max-height: 6rem; }
 .compared { display: grid; grid-template-columns: 1fr 1fr; gap: 1.2rem; }
 .compared figure { display: block; width: fit-content; }
 .compared figure + figure { margin-top: 0.6rem; }
@@ -78,13 +80,17 @@ function beforeAndAfter({ photos: before, action }, imageUrl) {
   );
 }
 
-const historyTable = (history) =>
+// A comment's photo, or that of a fix that was sent back, stands small beside its entry.
+const historyTable = (history, imageUrl) =>
   table({
     headings: ['When', 'History', 'By'],
     widths: [24, 52, 24],
-    rows: history.map(({ when, headline, text, who }) => [
+    rows: history.map(({ when, headline, text, who, aside }) => [
       when,
-      text ? html`<strong>${headline}:</strong> ${lines(text)}` : headline,
+      [
+        text ? html`<strong>${headline}:</strong> ${lines(text)}` : headline,
+        aside && photo(aside, imageUrl),
+      ],
       who,
     ]),
   });
@@ -100,10 +106,10 @@ function findingCard(finding, imageUrl) {
     <dl>
       ${detail('Observed', notes)}
       ${detail('Corrective action', action?.title ?? 'None was raised.')}
-      ${detail('How it was fixed', action?.closeNote)}
+      ${detail('Close note', action?.closeNote)}
     </dl>
     ${action && facts(action.facts)} ${beforeAndAfter(finding, imageUrl)}
-    ${action && historyTable(action.history)}
+    ${action && historyTable(action.history, imageUrl)}
   </article>`;
 }
 

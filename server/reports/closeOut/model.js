@@ -27,6 +27,16 @@ function closureFacts({ dueDate, closedAt, closedByName }, timeZone) {
   ];
 }
 
+function evidenceOf(events, timeZone) {
+  const ofTheFix = fixPhotosOf(events.filter(hasItsFile));
+  const asideOf = ({ event, sha256, headline }) =>
+    event.remoteKey && !ofTheFix.includes(sha256) && { image: sha256, description: headline };
+  return {
+    photos: ofTheFix.map((image) => ({ image, description: 'The fix' })),
+    history: historyOf(events, { timeZone }).map((entry) => ({ ...entry, aside: asideOf(entry) })),
+  };
+}
+
 function describeAction(action, events, { people, calendar }) {
   const { timeZone, today } = calendar;
   const assignee = people.find(({ id }) => id === action.assigneeId)?.name;
@@ -46,11 +56,7 @@ function describeAction(action, events, { people, calendar }) {
       ...(isClosed(action) ? closureFacts(action, timeZone) : []),
     ],
     closeNote: isClosed(action) ? action.closeNote : '',
-    photos: fixPhotosOf(events.filter(hasItsFile)).map((image) => ({
-      image,
-      description: 'The fix',
-    })),
-    history: historyOf(events, { timeZone }),
+    ...evidenceOf(events, timeZone),
   };
 }
 
@@ -85,10 +91,7 @@ export function buildCloseOut({ content, checklist, people, branding, timeZone, 
       action: action && describeAction(action, eventsByAction[action.id], { people, calendar }),
     }),
   );
-  const photos = findings.flatMap((finding) => [
-    ...finding.photos,
-    ...(finding.action?.photos ?? []),
-  ]);
+  const photos = [...content.photos, ...content.actionEvents].filter(({ remoteKey }) => remoteKey);
   const printedOn = formatLongDate(calendar.today);
 
   return {
@@ -106,7 +109,7 @@ export function buildCloseOut({ content, checklist, people, branding, timeZone, 
       { label: 'As of', value: formatSigningTime(now, timeZone) },
     ],
     findings,
-    images: uniq([branding.logo, ...photos.map(({ image }) => image)]),
+    images: uniq([branding.logo, ...photos.map(({ sha256 }) => sha256)]),
     footer: `${shortened(inspection.siteName, FOOTER_SITE_LENGTH)} · Close-out as of ${printedOn}`,
   };
 }

@@ -97,7 +97,7 @@ export async function readHistory(user, action) {
   );
 }
 
-export const fixLinkIn = (mail) => mail.links.find((link) => link.includes('/fix/'));
+export const fixLinkIn = (mail) => mail.links.find((link) => link.includes('/fix/')).split('#')[0];
 
 export const openLink = (url, path = '') => supertest(url).get(path);
 
