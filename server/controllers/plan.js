@@ -1,4 +1,4 @@
-import { readPlan, startTrial } from '../logic/plans.js';
+import { readPlan, requestUpgrade, startTrial } from '../logic/plans.js';
 
 export const PLAN_ROUTES = [
   {
@@ -14,5 +14,12 @@ export const PLAN_ROUTES = [
     summary: "Start the company's one trial",
     access: 'admin',
     handle: ({ services, user }) => startTrial(services, user),
+  },
+  {
+    method: 'post',
+    path: '/plan/upgrade-request',
+    summary: 'Ask support for the full plan',
+    access: 'admin',
+    handle: ({ services, user }) => requestUpgrade(services, user),
   },
 ];

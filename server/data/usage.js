@@ -1,6 +1,26 @@
-const NO_USAGE = { inspections: 0, submissions: 0, courtesySubmissions: 0 };
+import { countersPer } from '@toeboard/core/plans/limits.js';
 
-export async function findUsage(db, companyId, month) {
-  const usage = await db('usageCounters').where({ companyId, month }).first(Object.keys(NO_USAGE));
-  return usage ?? NO_USAGE;
+const MONTHS_LISTED = 13;
+
+/** The counts of the latest months up to `month` that have any, newest first. */
+export const listUsage = (db, companyId, month) =>
+  db('usageCounters')
+    .where({ companyId })
+    .where('month', '<=', month)
+    .orderBy('month', 'desc')
+    .limit(MONTHS_LISTED)
+    .select('month', ...countersPer('month'));
+
+export async function findCount(db, { companyId, month, counter }) {
+  const row = await db('usageCounters').where({ companyId, month }).first(counter);
+  return row?.[counter] ?? 0;
+}
+
+/** @returns {Promise<number>} The new count. */
+export async function addToCount(db, { companyId, month, counter }, amount) {
+  const [row] = await db('usageCounters')
+    .insert({ companyId, month, [counter]: amount }, [counter])
+    .onConflict(['companyId', 'month'])
+    .merge({ [counter]: db.raw('?? + ?', [`usageCounters.${counter}`, amount]) });
+  return row[counter];
 }

@@ -1,7 +1,8 @@
 import { ACCOUNT_JOBS } from './accounts.js';
 import { ACTION_JOBS } from './actions.js';
 import { MAIL_JOBS } from './mail.js';
+import { PLAN_JOBS } from './plans.js';
 import { REPORT_JOBS } from './reports.js';
 
 /** @type {import('../services/jobQueue.js').Job[]} */
-export const JOBS = [...ACCOUNT_JOBS, ...ACTION_JOBS, ...MAIL_JOBS, ...REPORT_JOBS];
+export const JOBS = [...ACCOUNT_JOBS, ...ACTION_JOBS, ...MAIL_JOBS, ...PLAN_JOBS, ...REPORT_JOBS];

@@ -1,3 +1,4 @@
+import { checkLimit } from '@toeboard/core/plans/limits.js';
 import { insertPreview } from '../data/previews.js';
 import { inCompanyWrite } from './companyWrite.js';
 import { requireInspection } from './inspections.js';
@@ -9,6 +10,7 @@ export const countPreview = (services, user, { inspectionId, id }) =>
     const inspection = await requireInspection(write.trx, user, inspectionId);
     const isNew = await insertPreview(write.trx, { inspectionId, id });
     if (!isNew) return { previewCount: inspection.previewCount };
+    checkLimit(write, { counter: 'previews', used: inspection.previewCount, ids: [id] });
 
     const previewCount = inspection.previewCount + 1;
     const records = [{ type: 'inspection', id: inspectionId, previewCount }];

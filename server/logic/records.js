@@ -4,6 +4,7 @@ import { saveChanges } from '../data/recordWrites.js';
 import { findRecords } from '../data/records.js';
 import { followUpActions } from './actionNotices.js';
 import { fillRemoteKeys } from './remoteKeys.js';
+import { countChanges } from './usage.js';
 
 /** Who makes a change, and when, as an InspectionChange wants it. */
 export const authorOf = ({ stamp, now }, user = null, deviceId = null) => ({
@@ -21,6 +22,7 @@ export const authorOf = ({ stamp, now }, user = null, deviceId = null) => ({
  */
 export async function commitChanges(services, write, changes) {
   if (changes.length === 0) return;
+  await countChanges(write, changes);
   await fillRemoteKeys(write, changes);
   await followUpActions(services, write, changes);
 

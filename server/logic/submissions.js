@@ -1,4 +1,4 @@
-import { planAt } from '@toeboard/core/plans/plan.js';
+import { planForWork } from '@toeboard/core/plans/grace.js';
 import {
   checkPhotosUploaded,
   checkReplay,
@@ -17,6 +17,7 @@ import { newDelivery, queueDeliveries } from './deliveries.js';
 import { readInspection, requireInspection } from './inspections.js';
 import { writeRecords } from './records.js';
 import { makeReport } from './reports.js';
+import { checkSendLimit, countSend } from './usage.js';
 
 const present = ({ digest, ...submission }) => ({
   ...submission,
@@ -36,9 +37,10 @@ async function findReplayed(db, request) {
 async function admit(db, { user, company, now }, request) {
   const content = await readInspection({ db }, user, request.inspectionId);
   const checklist = await findChecklist(db, content.inspection.checklistId);
-  const plan = planAt(company, now);
+  const plan = planForWork({ company, now }, request.queuedAt);
   checkSubmission(content, request, plan);
   checkPhotosUploaded(content, checklist.items);
+  await checkSendLimit(db, { company, now }, request);
   return { content, checklist, company, plan };
 }
 
@@ -58,6 +60,7 @@ async function accept(services, write, { user, request, made }) {
 
   await insertSubmission(trx, submission, deliveries);
   await queueDeliveries(services, trx, deliveries);
+  await countSend(write, request);
   if (submitsInspection(request, inspection)) {
     const records = [{ type: 'inspection', id: inspection.id, submittedAt: submission.sentAt }];
     await writeRecords(services, write, { inspectionId: inspection.id, user, records });

@@ -5,18 +5,9 @@ import { createAccounts, PASSWORD } from './memory/accounts.js';
 import { createAdapter } from './memory/adapter.js';
 import { inspectionRoutes } from './memory/inspections.js';
 import { createMedia } from './memory/media.js';
+import { planRoutes } from './memory/plans.js';
 import { RecordStore } from './memory/store.js';
 import { submissionRoutes } from './memory/submissions.js';
-
-function unusedPlan({ plan, trialEndsAt }, now) {
-  return {
-    plan,
-    trialEndsAt,
-    month: now.toISOString().slice(0, 7),
-    resetsAt: new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1)).toISOString(),
-    usage: { inspections: 0, submissions: 0, courtesySubmissions: 0 },
-  };
-}
 
 /**
  * The backend in memory, for one company: hand `server.adapter` to axios.
@@ -38,7 +29,7 @@ export function createMemoryServer({
   const userRoutes = {
     ...inspectionRoutes(store),
     ...submissionRoutes(store),
-    'GET /plan': () => unusedPlan(accounts.company, now()),
+    ...planRoutes(store),
     'GET /checklists': () => ({ checklists: checklists.map((one) => omit(one, ['items'])) }),
     'GET /checklists/{id}': ({ params }) => {
       const checklist = checklists.find(({ id }) => id === params.id);

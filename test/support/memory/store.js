@@ -2,6 +2,10 @@ import { settleActions } from '@toeboard/core/actions/settle.js';
 import { canSeeGroup } from '@toeboard/core/inspections/access.js';
 import { assembleInspection } from '@toeboard/core/inspections/content.js';
 import { mediaKeyFor } from '@toeboard/core/media.js';
+import { checkLimit } from '@toeboard/core/plans/limits.js';
+import { monthOf } from '@toeboard/core/plans/months.js';
+import { checkContentLimits, newInspectionIds } from '@toeboard/core/plans/pushLimits.js';
+import { NO_USAGE } from '@toeboard/core/plans/standing.js';
 import { Problem } from '@toeboard/core/problems.js';
 import { InspectionChange } from '@toeboard/core/sync/InspectionChange.js';
 import { nextVersion } from '@toeboard/core/sync/merge.js';
@@ -15,6 +19,8 @@ export class RecordStore {
   #inspections = new Map();
   #conflicts = new Map();
   #clock = new Date(0).toISOString();
+  /** The counts of each month, newest first. */
+  months = [];
 
   constructor({ company, groups, people, checklists, media, now }) {
     Object.assign(this, { company, groups, people, checklists, media, now });
@@ -23,6 +29,18 @@ export class RecordStore {
   tick() {
     this.#clock = nextVersion(this.#clock, this.now().toISOString());
     return this.#clock;
+  }
+
+  get arrival() {
+    return { company: this.company, now: this.now() };
+  }
+
+  /** Counts `ids` against this month, unless the plan refuses them. */
+  spend(counter, ids) {
+    const month = monthOf(this.now());
+    if (this.months[0]?.month !== month) this.months.unshift({ month, ...NO_USAGE });
+    checkLimit(this.arrival, { counter, used: this.months[0][counter], ids });
+    this.months[0][counter] += ids.length;
   }
 
   #author(user, deviceId) {
@@ -76,6 +94,8 @@ export class RecordStore {
     };
     const author = this.#author(user, deviceId);
     const { changes, conflicts, results } = applyPush(readPush(records), known, author);
+    checkContentLimits(this.arrival, changes);
+    this.spend('inspections', newInspectionIds(this.arrival, changes));
     changes.forEach((change) => this.#commit(change));
     for (const conflict of conflicts) {
       this.#conflicts.set(conflict.id, { ...conflict, dismissed: false, stamp: author.stamp });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { planAt } from '@toeboard/core/plans/plan.js';
+import { isLateWork, planForWork } from '@toeboard/core/plans/grace.js';
+import { checkLimit, SEND_COUNTERS } from '@toeboard/core/plans/limits.js';
 import { parseInput } from '@toeboard/core/problems.js';
 import { reportFileName } from '@toeboard/core/reports/formats.js';
 import { buildReport } from '@toeboard/core/reports/model.js';
@@ -21,9 +22,11 @@ export function submissionRoutes(store) {
     const { inspection } = content;
     const { company } = store;
     const checklist = store.checklists.find(({ id }) => id === inspection.checklistId);
-    const plan = planAt(company, store.now());
+    const plan = planForWork(store.arrival, queuedAt);
     checkSubmission(content, request, plan);
     checkPhotosUploaded(content, checklist.items);
+    if (!isLateWork(store.arrival, queuedAt))
+      store.spend(SEND_COUNTERS[request.kind], [request.id]);
 
     const recipients = recipientsOf(request, inspection);
     const submission = {
@@ -70,6 +73,7 @@ export function submissionRoutes(store) {
       const { type, id, previewCount } = store.content(user, params.id).inspection;
       if (previews.has(key)) return { previewCount };
 
+      checkLimit(store.arrival, { counter: 'previews', used: previewCount, ids: [body.id] });
       previews.add(key);
       store.write(id, [{ type, id, previewCount: previewCount + 1 }]);
       return { previewCount: previewCount + 1 };
