@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { addCalendarDays, dateIn, momentOn } from '@toeboard/core/dates.js';
+import { submissionSchema } from '@toeboard/core/submissions/schemas.js';
+import { findChecklist, listCurrentChecklists } from '@toeboard/server/data/checklists.js';
+import { listGroups } from '@toeboard/server/data/groups.js';
+import { listUsers } from '@toeboard/server/data/users.js';
+import { uploadImage } from '@toeboard/server/logic/media.js';
+import { submitReport } from '@toeboard/server/logic/submissions.js';
+import { addMinutes } from 'date-fns/addMinutes';
+import { followUp } from './followUp.js';
+import { save, servicesInThePast } from './past.js';
+import { drawScene, SCENE_NAMES } from './pictures/pictures.js';
+import { seededRandom } from './random.js';
+import { planVisits } from './visits.js';
+import { walkSite } from './walk.js';
+
+async function uploadPictures(services, user) {
+  const upload = async (bytes) => (await uploadImage(services, user, bytes)).sha256;
+  const entries = SCENE_NAMES.map(async (name) => {
+    const fixedBytes = await drawScene(name, true);
+    const found = await upload(await drawScene(name, false));
+    return [name, { found, fixed: await upload(fixedBytes), fixedBytes }];
+  });
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+async function submit(past, user, { inspection, contentHash }, { daysAgo }) {
+  const request = submissionSchema.parse({
+    id: randomUUID(),
+    recipients: [inspection.contactEmail],
+    contentHash,
+    // A short Word file takes a fraction of the time that a PDF does.
+    ...(daysAgo < 5 ? { format: 'pdf' } : { format: 'docx', template: 'summary' }),
+  });
+  await submitReport(past, user, { ...request, inspectionId: inspection.id });
+  await past.runJobs();
+}
+
+/** Acts out six months of a company's work, through the logic that serves real requests. */
+export async function seedHistory(services, { companyId, timeZone }) {
+  const { db, clock } = services;
+  const past = servicesInThePast(services);
+  const random = seededRandom(1_926_501);
+  const people = await listUsers(db, companyId);
+  const groups = await listGroups(db, companyId);
+  const checklists = await listCurrentChecklists(db, companyId);
+  const pictures = await uploadPictures(services, people[0]);
+  const today = dateIn(clock.now(), timeZone);
+
+  for (const [index, visit] of planVisits(random).entries()) {
+    const { site, daysAgo } = visit;
+    const morning = momentOn(addCalendarDays(today, -daysAgo), timeZone, 10);
+    past.clock.set(daysAgo > 0 ? addMinutes(morning, random.below(150)) : clock.now());
+
+    const user = people[index % people.length];
+    const editor = { user, people, now: past.clock.now(), timeZone, newId: randomUUID };
+    const { id } = checklists.find(({ title }) => title.startsWith(site.checklist));
+    const checklist = await findChecklist(db, id);
+    const groupId = groups.find(({ name }) => name === site.group).id;
+    const walk = walkSite(visit, { checklist, groupId, editor, pictures, random });
+    await save(past, user, walk.records);
+    if (visit.status !== 'submitted') continue;
+
+    past.clock.advance({ minutes: 12 });
+    await submit(past, user, walk, visit);
+    await followUp(past, walk, { editor, pictures });
+  }
+}
