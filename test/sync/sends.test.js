@@ -64,8 +64,8 @@ test('a push, upload and submit that arrive five times, then after a lost reply,
   assert.equal(repeated.size, 3);
   assert.equal((await onServer(inspection)).records.length, 4);
   assert.equal(server.inbox.mailsTo(recipient).length, 1);
-  const { submissions } = await admin.ok.get(`/inspections/${inspection.id}/submissions`);
-  assert.equal(submissions.length, 1);
+  const { usage } = await admin.ok.get('/plan');
+  assert.deepEqual(usage, { inspections: 1, submissions: 1, courtesySubmissions: 0 });
   assert.deepEqual(await phone.counts(), ALL_BACKED_UP);
 });
 
