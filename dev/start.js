@@ -17,7 +17,7 @@ function printAddresses({ appUrl, phoneUrl }) {
   row('Clock', `${appUrl}/dev/clock`);
   row('API', `${appUrl}/api`);
   row('Phone', phoneUrl ?? 'npm run dev -- --phone');
-  console.log('\nSign up, or sign in to the demo company:\n');
+  console.log('\nSign up, or sign in to a demo company:\n');
   for (const { label, email } of DEMO_LOGINS) row(label, email);
   row('Password', `${DEMO_PASSWORD}\n`);
 }

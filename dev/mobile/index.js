@@ -1,4 +1,5 @@
 import { createServices } from '@toeboard/mobile/services/createServices.js';
 import { startApp } from '@toeboard/mobile/startApp.js';
+import { createLocalBilling } from './localBilling.js';
 
-startApp(createServices());
+startApp({ ...createServices(), createBilling: createLocalBilling });

@@ -1,4 +1,5 @@
 import { instant, orEmpty } from '@toeboard/core/fields.js';
+import { readPlan, setPlan } from '@toeboard/server/logic/plans.js';
 import { z } from 'zod';
 
 /**
@@ -15,6 +16,17 @@ export const DEV_ROUTES = [
     handle({ services: { clock }, body }) {
       clock.set(body.now ?? new Date());
       return { now: clock.now() };
+    },
+  },
+  {
+    method: 'put',
+    path: '/plan',
+    summary: "Set the company's plan at once, as support would",
+    access: 'admin',
+    body: z.object({ plan: z.enum(['full', 'free']) }),
+    async handle({ services, user, body }) {
+      await setPlan(services, user.companyId, body.plan);
+      return readPlan(services, user);
     },
   },
 ];

@@ -11,8 +11,6 @@ export const grantReply = z.object({ accessToken: z.string(), user: thingReply }
 
 export const accountReply = z.object({ user: thingReply, company: thingReply });
 
-export const planReply = z.object({ plan: z.string(), month: z.string() });
-
 export const checklistsReply = z.object({ checklists: z.array(thingReply) });
 
 export const checklistReply = thingReply.extend({ items: z.array(thingReply) });

@@ -1,6 +1,7 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { showErrorToast } from '../services/toast.js';
+import { useGate } from './useGate.js';
 import { useRecords } from './useRecords.js';
 import { useServices } from './useServices.js';
 import { useStoreImage } from './useStoreImage.js';
@@ -13,13 +14,17 @@ const ONE_AT_A_TIME = { id: 'addPhoto' };
 export function useAddPhotos() {
   const { newId } = useServices();
   const { save } = useRecords();
+  const { admitInto } = useGate();
   const storeImage = useStoreImage();
   const [error, setError] = useState(null);
 
   const { mutate } = useMutation({
     mutationKey,
     scope: ONE_AT_A_TIME,
-    async mutationFn({ observationId, uri }) {
+    async mutationFn({ observationId, uri, batch }) {
+      // Closing the paywall gives up the rest of a pick too.
+      batch.isGivenUp ||= !(await admitInto('photos', observationId));
+      if (batch.isGivenUp) return;
       await save({ type: 'photo', id: newId(), observationId, sha256: await storeImage(uri) });
     },
     onError(failure) {
@@ -30,7 +35,8 @@ export function useAddPhotos() {
 
   function addPhotos(observationId, uris) {
     setError(null);
-    for (const uri of uris) mutate({ observationId, uri });
+    const batch = { isGivenUp: false };
+    for (const uri of uris) mutate({ observationId, uri, batch });
   }
 
   return { addPhotos, error };

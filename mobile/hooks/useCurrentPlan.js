@@ -4,6 +4,6 @@ import { useFromClock } from './useClock.js';
 
 /** @returns {'free' | 'trial' | 'full'} */
 export function useCurrentPlan() {
-  const { company } = useAccount();
-  return useFromClock((now) => planAt(company, now));
+  const { plan } = useAccount();
+  return useFromClock((now) => planAt(plan, now));
 }

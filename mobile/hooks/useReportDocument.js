@@ -6,22 +6,30 @@ import { buildReport, imagesOf } from '@toeboard/core/reports/model.js';
 import { useMemo, useState } from 'react';
 import { isOutOfReach } from '../api/errors.js';
 import { useAccount } from './useAccount.js';
-import { useApi } from './useApi.js';
 import { useCurrentPlan } from './useCurrentPlan.js';
+import { useGate } from './useGate.js';
 import { usePhotos } from './usePhotos.js';
 import { usePreviousVisit } from './usePreviousVisit.js';
 import { useServices } from './useServices.js';
+import { useWorkspace } from './useWorkspace.js';
 
 const MARK_URL = `data:image/svg+xml,${encodeURIComponent(MARK_SVG)}`;
 const WHILE_OPEN = { staleTime: Infinity, gcTime: 0 };
 
 /** Tells the server of this opening, once however often the report is drawn again. */
 function usePreviewCount(inspectionId) {
-  const api = useApi();
+  const { allowance, api, events } = useWorkspace();
+  const { askServer } = useGate();
   const [id] = useState(useServices().newId);
   return useQuery({
     queryKey: ['preview', id],
-    queryFn: () => api.post(`/inspections/${inspectionId}/previews`, { id }),
+    async queryFn() {
+      const count = await askServer(() =>
+        api.post(`/inspections/${inspectionId}/previews`, { id }),
+      );
+      if (allowance.isFree()) events.emit('counted');
+      return count;
+    },
     ...WHILE_OPEN,
   });
 }

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { Problem } from '@toeboard/core/problems.js';
 import { REPORT_FORMATS, reportFileName } from '@toeboard/core/reports/formats.js';
+import { showPaywall } from '../services/paywall.js';
 import { shareFile } from '../services/sharing';
 import { showErrorToast } from '../services/toast.js';
 import { useCurrentPlan } from './useCurrentPlan.js';
@@ -11,8 +12,9 @@ function useExport(inspection, work) {
   const message = 'Sharing a report before it is submitted needs the trial or the full plan.';
   return useMutation({
     mutationFn: async (document) => {
-      if (!isAllowed) throw new Problem('plan_required', { message });
-      await work(document);
+      if (isAllowed || (await showPaywall(new Problem('plan_required', { message })))) {
+        await work(document);
+      }
     },
     onError: (error) => showErrorToast(error),
   });

@@ -1,10 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { sealOf } from '@toeboard/core/inspections/seal.js';
+import { SEND_COUNTERS } from '@toeboard/core/plans/limits.js';
 import { STANDARD_TEMPLATE } from '@toeboard/core/reports/templates.js';
 import { checkSubmission } from '@toeboard/core/submissions/rules.js';
 import { sendChoicesSchema } from '@toeboard/core/submissions/schemas.js';
 import { compact } from 'es-toolkit';
 import { useCurrentPlan } from './useCurrentPlan.js';
+import { useGate } from './useGate.js';
 import { useSends } from './useSends.js';
 import { useZodForm } from './useZodForm.js';
 
@@ -16,6 +18,7 @@ import { useZodForm } from './useZodForm.js';
 export function useSendForm(content, { onSent, onStopped }) {
   const { inspection } = content;
   const plan = useCurrentPlan();
+  const { admit, askServer } = useGate();
   const { send } = useSends(inspection.id);
   const form = useZodForm(sendChoicesSchema, {
     recipients: compact([inspection.contactEmail]),
@@ -27,8 +30,10 @@ export function useSendForm(content, { onSent, onStopped }) {
     const request = { ...form.getValues(), kind, contentHash: sealOf(content) };
     checkSubmission(content, request, plan);
 
-    const sendTo = async ({ recipients }) =>
-      onSent({ kind, submission: await send({ ...request, recipients }) });
+    async function sendTo({ recipients }) {
+      if (!(await admit(SEND_COUNTERS[kind]))) return;
+      onSent({ kind, submission: await askServer(() => send({ ...request, recipients })) });
+    }
     if (kind === 'courtesy') await sendTo({ recipients: [inspection.contactEmail] });
     else await form.handleSubmit(sendTo, onStopped)();
   }

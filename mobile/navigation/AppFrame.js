@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { InterruptedPick } from '../components/photo/InterruptedPick.js';
+import { Paywall } from '../components/plan/Paywall.js';
 import { ROUTES } from '../constants/routes.js';
 import { layout, useIsWide } from '../styles/layout.js';
 import { SideBar } from './SideBar.js';
@@ -12,6 +13,7 @@ export function AppFrame({ state, navigation, children }) {
     <View style={styles.frame}>
       {isSignedIn && isWide && <SideBar state={state} navigation={navigation} />}
       <View style={layout.fill}>{children}</View>
+      {isSignedIn && <Paywall />}
       {isSignedIn && <InterruptedPick />}
     </View>
   );

@@ -2,6 +2,7 @@ import { ROUTES } from '../constants/routes.js';
 import { NotFoundScreen } from '../screens/NotFoundScreen.js';
 import { ACCOUNT_SCREENS } from './accountScreens.js';
 import { CHECKLIST_SCREENS } from './checklistScreens.js';
+import { PLAN_SCREENS } from './planScreens.js';
 import { REPORT_SCREENS } from './reportScreens.js';
 import { SETUP_SCREENS } from './setupScreens.js';
 import { SYNC_SCREENS } from './syncScreens.js';
@@ -22,6 +23,7 @@ export const SCREENS = [
   ...WALK_SCREENS,
   ...REPORT_SCREENS,
   ...ACCOUNT_SCREENS,
+  ...PLAN_SCREENS,
   ...SYNC_SCREENS,
   ...CHECKLIST_SCREENS,
   // Any other address.

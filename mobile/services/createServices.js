@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { API_URL } from '../config.js';
 import { appState } from './appState.js';
 import { background } from './background';
+import { createBilling } from './billing.js';
 import { files } from './files';
 import { location } from './location.js';
 import { network } from './network';
@@ -23,6 +24,7 @@ export const createServices = () => ({
   printing,
   appState,
   background,
+  createBilling,
   sha256,
   newId: randomUUID,
   now: () => Date.now(),

@@ -31,8 +31,8 @@ export async function keepOfflineCopy() {
   reloadWhenReplaced();
   const registration = await navigator.serviceWorker.register('/service-worker.js');
 
-  const [{ type: arrival }] = performance.getEntriesByType('navigation');
-  if (registration.waiting && arrival === 'reload') switchTo(registration.waiting);
+  const [arrival] = performance.getEntriesByType('navigation');
+  if (registration.waiting && arrival?.type === 'reload') switchTo(registration.waiting);
   else offerUpdate(registration);
 
   const watchInstall = () =>

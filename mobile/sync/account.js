@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { accountReply, planReply } from '../api/replies.js';
+import { accountReply } from '../api/replies.js';
 import { readValue, writeValue } from '../database/values.js';
 import { oneAtATime } from './oneAtATime.js';
 import { retryRefused } from './refusals.js';
@@ -8,10 +8,10 @@ import { retrySends } from './sends.js';
 
 const isOverLimit = (error) => error.code === 'limit_reached';
 
-async function fetchAccount({ api, db, events }, previous) {
+async function fetchAccount({ api, billing, db, events }, previous) {
   const [details, plan] = await Promise.all([
     api.get('/account', undefined, { reply: accountReply }),
-    api.get('/plan', undefined, { reply: planReply }),
+    billing.getPlan(),
   ]);
   const account = { ...details, plan };
   const hasNewAllowance = plan.plan !== previous?.plan.plan || plan.month !== previous.plan.month;

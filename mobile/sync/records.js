@@ -5,8 +5,8 @@ import { postRows } from './push.js';
 import { discardRefused, retryRefused } from './refusals.js';
 import { storePulled } from './serverVersions.js';
 
-/** The one write path: edits go to SQLite, and sync sends them on. */
-export function createRecords(context, account) {
+/** The one write path: edits go to SQLite, and sync sends them on. Free must be online. */
+export function createRecords(context, account, allowance) {
   const { db, events, clock } = context;
   const queued = new Set();
   const currentAuthor = () => ({
@@ -17,6 +17,9 @@ export function createRecords(context, account) {
   return {
     /** Saves whole or partial records, all or none. Screens hear of them before the disk does. */
     async save(edits) {
+      const refusal = allowance.refusalOf();
+      if (refusal) throw refusal;
+
       const saving = { edits, author: currentAuthor() };
       queued.add(saving);
       events.emit('saving', saving);

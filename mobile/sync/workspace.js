@@ -1,6 +1,7 @@
 import mitt from 'mitt';
 import { readValue, writeValue } from '../database/values.js';
 import { openAccount } from './account.js';
+import { createAllowance } from './allowance.js';
 import { createChecklists } from './checklists.js';
 import { createConflicts } from './conflicts.js';
 import { createInspections } from './inspections.js';
@@ -41,19 +42,22 @@ export async function openWorkspace({ services, database, connection, clock }, u
   const events = createEvents();
   const db = database.forUser(userId, (change) => events.emit('change', change));
   const deviceId = await db.write((sql) => ensureDeviceId(sql, services.newId));
-  const context = { services, connection, clock, api, db, events, userId, deviceId };
+  const billing = services.createBilling({ api, db });
+  const context = { services, connection, clock, api, billing, db, events, userId, deviceId };
 
   const account = await openAccount(context);
   const photos = createPhotos(context, account);
+  const allowance = createAllowance(context, account);
   const subjects = {
     account,
     photos,
+    allowance,
     checklists: createChecklists(context),
     conflicts: createConflicts(context),
     inspections: createInspections(context),
-    records: createRecords(context, account),
+    records: createRecords(context, account, allowance),
     sends: createSends(context),
     uploads: createUploads(context, photos),
   };
-  return { api, db, events, ...subjects, sync: createSync(context, subjects) };
+  return { api, billing, db, events, ...subjects, sync: createSync(context, subjects) };
 }

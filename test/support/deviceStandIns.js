@@ -1,6 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { createHash, randomUUID } from 'node:crypto';
 import axios from 'axios';
+import { createBilling } from '../../mobile/services/billing.js';
 import { createMemorySqlite } from './memorySqlite.js';
 
 function createSignal() {
@@ -63,6 +64,7 @@ export function createDeviceStandIns({ http, ...others }) {
     },
     appState: { onForeground: foreground.listen, comeToForeground: foreground.fire },
     background: { protectWork: async () => {} },
+    createBilling,
     sqlite: createMemorySqlite(),
     files: createMemoryFiles(),
     tokenStore: createMemoryTokenStore(),

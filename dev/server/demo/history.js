@@ -24,20 +24,24 @@ async function uploadPictures(services, user) {
   return Object.fromEntries(await Promise.all(entries));
 }
 
-async function submit(past, user, { inspection, contentHash }, { daysAgo }) {
+async function submit(past, user, { inspection, contentHash }, { daysAgo, send }) {
   const request = submissionSchema.parse({
     id: randomUUID(),
     recipients: [inspection.contactEmail],
     contentHash,
     // A short Word file takes a fraction of the time that a PDF does.
     ...(daysAgo < 5 ? { format: 'pdf' } : { format: 'docx', template: 'summary' }),
+    ...send,
   });
   await submitReport(past, user, { ...request, inspectionId: inspection.id });
   await past.runJobs();
 }
 
-/** Acts out six months of a company's work, through the logic that serves real requests. */
-export async function seedHistory(services, { companyId, timeZone }) {
+/**
+ * Acts out a company's work, through the logic that serves real requests: the `visits` given, or
+ * else six months of them. It gives the walk of each.
+ */
+export async function seedHistory(services, { companyId, timeZone, visits }) {
   const { db, clock } = services;
   const past = servicesInThePast(services);
   const random = seededRandom(1_926_501);
@@ -46,8 +50,9 @@ export async function seedHistory(services, { companyId, timeZone }) {
   const checklists = await listCurrentChecklists(db, companyId);
   const pictures = await uploadPictures(services, people[0]);
   const today = dateIn(clock.now(), timeZone);
+  const walks = [];
 
-  for (const [index, visit] of planVisits(random).entries()) {
+  for (const [index, visit] of (visits ?? planVisits(random)).entries()) {
     const { site, daysAgo } = visit;
     const morning = momentOn(addCalendarDays(today, -daysAgo), timeZone, 10);
     past.clock.set(daysAgo > 0 ? addMinutes(morning, random.below(150)) : clock.now());
@@ -58,6 +63,7 @@ export async function seedHistory(services, { companyId, timeZone }) {
     const checklist = await findChecklist(db, id);
     const groupId = groups.find(({ name }) => name === site.group).id;
     const walk = walkSite(visit, { checklist, groupId, editor, pictures, random });
+    walks.push(walk);
     await save(past, user, walk.records);
     if (visit.status !== 'submitted') continue;
 
@@ -65,4 +71,5 @@ export async function seedHistory(services, { companyId, timeZone }) {
     await submit(past, user, walk, visit);
     await followUp(past, walk, { editor, pictures });
   }
+  return walks;
 }

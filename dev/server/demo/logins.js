@@ -6,5 +6,10 @@ export const DEMO_INSPECTOR = {
   name: 'Sample Inspector',
   email: 'inspector@example.com',
 };
+export const DEMO_FREE_ADMIN = {
+  label: 'Free plan',
+  name: 'Sample Owner',
+  email: 'free@example.com',
+};
 
-export const DEMO_LOGINS = [DEMO_ADMIN, DEMO_INSPECTOR];
+export const DEMO_LOGINS = [DEMO_ADMIN, DEMO_INSPECTOR, DEMO_FREE_ADMIN];

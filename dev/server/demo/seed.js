@@ -1,6 +1,7 @@
 import { findUserByEmail } from '@toeboard/server/data/users.js';
 import { hashPassword } from '@toeboard/server/logic/passwords.js';
 import { seedCompany } from './company.js';
+import { seedFreeCompany } from './freeCompany.js';
 import { DEMO_ADMIN, DEMO_PASSWORD } from './logins.js';
 
 /** Makes the demo data, unless an earlier start has. */
@@ -10,4 +11,5 @@ export async function seedDemo(services) {
   const passwordHash = await hashPassword(DEMO_PASSWORD);
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   await seedCompany(services, { passwordHash, timeZone });
+  await seedFreeCompany(services, { passwordHash, timeZone });
 }

@@ -8,6 +8,7 @@ import { SITES } from './sites.js';
  * @property {number} daysAgo
  * @property {'draft' | 'in_progress' | 'completed' | 'submitted'} status
  * @property {Record<string, string>} fates By scene, what became of each hazard that was found.
+ * @property {{ format: string, template: string }} [send] How its report goes out.
  */
 
 const FIRST_DAY = 180;

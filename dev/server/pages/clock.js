@@ -1,14 +1,16 @@
 import { formatMoment } from '@toeboard/core/dates.js';
 import { html } from '@toeboard/core/html.js';
+import { resetAfter } from '@toeboard/core/plans/months.js';
+import { subMinutes } from 'date-fns/subMinutes';
 import express, { Router } from 'express';
 import { devPage } from './layout.js';
 
-const firstOfNextMonth = (now) => Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1);
-
 const MOVES = new Map([
   ['A day ahead', (clock) => clock.advance({ days: 1 })],
+  ['11 days ahead', (clock) => clock.advance({ days: 11 })],
   ['14 days ahead', (clock) => clock.advance({ days: 14 })],
-  ['1st of next month', (clock) => clock.set(firstOfNextMonth(clock.now()))],
+  ['A minute before the 1st', (clock) => clock.set(subMinutes(resetAfter(clock.now()), 1))],
+  ['1st of next month', (clock) => clock.set(resetAfter(clock.now()))],
   ['Real time', (clock) => clock.reset()],
 ]);
 

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../constants/routes.js';
 import { useGallery } from '../../hooks/useGallery.js';
+import { useGate } from '../../hooks/useGate.js';
 import { useObservationDraft } from '../../hooks/useObservationDraft.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { confirm } from '../../services/confirm.js';
 import { Field } from '../form/Field.js';
 import { PhotoTiles } from '../photo/PhotoTiles.js';
 import { SourceTile } from '../photo/SourceTile.js';
+import { FreeLeft } from '../plan/FreeLeft.js';
 import { Badge } from '../ui/Badge.js';
 import { Button } from '../ui/Button.js';
 import { Row } from '../ui/Row.js';
@@ -28,12 +30,15 @@ export function ObservationEditor({ observationId, onBack, ...frame }) {
   const ids = { inspectionId: content.inspection.id, observationId };
   const navigation = useNavigation();
   const { remove } = useRecords();
+  const { admit } = useGate();
   const draft = useObservationDraft({ ...ids, finding });
   const gallery = useGallery(observationId);
   const badge = draft.hasFailed ? NOT_SAVED : finding.observation && SAVED;
 
   // The system may end the app behind a camera or a picker, so the draft goes to disk first.
   const onceSaved = (open) => async () => (await draft.change()) && open();
+  const addingPhoto = (open) => async () =>
+    (await admit('photos', content.photos.length)) && onceSaved(open)();
   const openCamera = () => navigation.navigate(ROUTES.camera, ids);
 
   async function discard() {
@@ -59,10 +64,11 @@ export function ObservationEditor({ observationId, onBack, ...frame }) {
       <NotSavedNotice draft={draft} />
       <Field error={gallery.error?.message}>
         <Row wrap>
-          <SourceTile isMain icon="camera" title="Camera" onPress={onceSaved(openCamera)} />
-          <SourceTile icon="images-outline" title="Gallery" onPress={onceSaved(gallery.pick)} />
+          <SourceTile isMain icon="camera" title="Camera" onPress={addingPhoto(openCamera)} />
+          <SourceTile icon="images-outline" title="Gallery" onPress={addingPhoto(gallery.pick)} />
           <PhotoTiles {...ids} photos={finding.photos} />
         </Row>
+        <FreeLeft counter="photos" used={content.photos.length} />
       </Field>
       <ObservationFields values={draft.values} onChange={draft.change} />
     </ObservationFrame>

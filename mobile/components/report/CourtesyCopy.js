@@ -1,3 +1,4 @@
+import { FreeLeft } from '../plan/FreeLeft.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { Text } from '../ui/Text.js';
@@ -9,6 +10,7 @@ export function CourtesyCopy({ inspection, sending }) {
       <Text variant="detail" color="muted">
         {`Goes to ${contact} only, and does not submit the inspection.`}
       </Text>
+      <FreeLeft counter="courtesySubmissions" />
       <Button
         variant="secondary"
         title="Send courtesy copy"

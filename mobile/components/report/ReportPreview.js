@@ -7,6 +7,7 @@ import { layout } from '../../styles/layout.js';
 import { SPACE } from '../../styles/scales.js';
 import { themedStyles } from '../../styles/theme.js';
 import { ChipMenu } from '../modal/ChipMenu.js';
+import { FreeLeft } from '../plan/FreeLeft.js';
 import { Button } from '../ui/Button.js';
 import { IconButton } from '../ui/IconButton.js';
 import { QueryState } from '../ui/QueryState.js';
@@ -59,7 +60,12 @@ export function ReportPreview({ view, control, sending, canSubmit, onClose }) {
       subtitle={inspection.siteName}
       onBack={onClose}
       right={share && <IconButton icon="print-outline" label="Print" {...exporting(print)} />}
-      below={<TemplateChips control={control} />}
+      below={
+        <>
+          <TemplateChips control={control} />
+          {canSubmit && <FreeLeft counter="submissions" />}
+        </>
+      }
       footer={
         <>
           <Button

@@ -5,7 +5,7 @@ import {
 } from '@toeboard/core/reports/templates.js';
 import { useController } from 'react-hook-form';
 import { useCurrentPlan } from '../../hooks/useCurrentPlan.js';
-import { showErrorToast } from '../../services/toast.js';
+import { showPaywall } from '../../services/paywall.js';
 import { Chip } from '../ui/Chip.js';
 import { ChipRow } from '../ui/ChipRow.js';
 
@@ -13,9 +13,10 @@ export function TemplateChips({ control, wrap }) {
   const plan = useCurrentPlan();
   const { field } = useController({ control, name: 'template' });
 
-  function choose(template) {
-    if (isTemplateInPlan(template, plan)) field.onChange(template);
-    else showErrorToast(templateRefusal(template));
+  async function choose(template) {
+    if (isTemplateInPlan(template, plan) || (await showPaywall(templateRefusal(template)))) {
+      field.onChange(template);
+    }
   }
 
   return (

@@ -10,6 +10,7 @@ import { positionFromFix, positionFromForm } from '../../utils/coordinates.js';
 import { setupSchema, SITE_FIELDS } from '../../utils/setupForm.js';
 import { FormError } from '../form/FormError.js';
 import { PickerField } from '../form/PickerField.js';
+import { FreeLeft } from '../plan/FreeLeft.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { Screen } from '../ui/Screen.js';
@@ -84,6 +85,7 @@ export function NewInspectionForm({ title, checklists, groups, repeated, onCreat
       }
     >
       <FormError control={control} onRetry={start} />
+      <FreeLeft counter="inspections" />
       <SiteFields
         form={form}
         underSite={

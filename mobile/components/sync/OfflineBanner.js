@@ -1,5 +1,7 @@
+import { OFFLINE_MESSAGE } from '@toeboard/core/plans/refusals.js';
 import { counted } from '@toeboard/core/words.js';
 import { View } from 'react-native';
+import { useCurrentPlan } from '../../hooks/useCurrentPlan.js';
 import { useOnline } from '../../hooks/useOnline.js';
 import { useSync } from '../../hooks/useSync.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
@@ -12,6 +14,7 @@ import { Text } from '../ui/Text.js';
 
 function OfflineMessage() {
   const { waitingCount } = useSync();
+  if (useCurrentPlan() === 'free') return OFFLINE_MESSAGE;
   return waitingCount > 0
     ? `Offline. ${counted(waitingCount, 'change')} saved on this device.`
     : 'Offline. Showing what is on this device.';

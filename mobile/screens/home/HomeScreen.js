@@ -1,16 +1,20 @@
 import { useState } from 'react';
 import { InspectionList } from '../../components/home/InspectionList.js';
 import { STATUS_FILTERS, StatusFilters } from '../../components/home/StatusFilters.js';
+import { UsageMeter } from '../../components/plan/UsageMeter.js';
 import { SyncButton } from '../../components/sync/SyncButton.js';
 import { Button } from '../../components/ui/Button.js';
 import { IconButton } from '../../components/ui/IconButton.js';
 import { Mark } from '../../components/ui/Mark.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { SearchField } from '../../components/ui/SearchField.js';
-import { useOpenSetup } from '../../hooks/useNewInspection.js';
+import { useCurrentPlan } from '../../hooks/useCurrentPlan.js';
+import { useIsOpeningSetup, useOpenSetup } from '../../hooks/useNewInspection.js';
 
 export function HomeScreen({ route, navigation }) {
   const openSetup = useOpenSetup();
+  const isOpeningSetup = useIsOpeningSetup();
+  const meter = useCurrentPlan() === 'full' ? undefined : <UsageMeter />;
   const [search, setSearch] = useState(null);
   const isSearching = search !== null;
   // The filter lives in the address, so a reload keeps it and other screens can link to it.
@@ -45,9 +49,17 @@ export function HomeScreen({ route, navigation }) {
           <StatusFilters value={filter} onChange={(status) => navigation.setParams({ status })} />
         </>
       }
-      footer={<Button grow icon="add" title="New inspection" onPress={() => openSetup()} />}
+      footer={
+        <Button
+          grow
+          icon="add"
+          title="New inspection"
+          loading={isOpeningSetup}
+          onPress={() => openSetup()}
+        />
+      }
     >
-      <InspectionList filter={filter} search={search?.trim() ?? ''} />
+      <InspectionList header={meter} filter={filter} search={search?.trim() ?? ''} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { listFindings } from '@toeboard/core/inspections/findings.js';
 import { useRef, useState } from 'react';
+import { FreeLeft } from '../../components/plan/FreeLeft.js';
 import { CourtesyCopy } from '../../components/report/CourtesyCopy.js';
 import { History } from '../../components/report/History.js';
 import { PhotosNotice } from '../../components/report/PhotosNotice.js';
@@ -16,6 +17,7 @@ import { Button } from '../../components/ui/Button.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { ROUTES } from '../../constants/routes.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
+import { useGate } from '../../hooks/useGate.js';
 import { useSendForm } from '../../hooks/useSendForm.js';
 import { useSends } from '../../hooks/useSends.js';
 import { showToast } from '../../services/toast.js';
@@ -25,11 +27,16 @@ function Report({ view, isPreviewing }) {
   const { content, checklist, summary } = view;
   const { inspection } = content;
   const navigation = useNavigation();
+  const { admit } = useGate();
   const scrollRef = useRef(null);
   const again = useDisclosure();
   // The inspection's own record says so only after the next pull.
   const [wasJustSubmitted, setJustSubmitted] = useState(false);
   const show = (shown) => navigation.setParams({ view: shown });
+
+  async function openPreview() {
+    if (await admit('previews', inspection.previewCount ?? 0)) show('preview');
+  }
 
   function showOutcome() {
     show(undefined);
@@ -74,7 +81,7 @@ function Report({ view, isPreviewing }) {
             variant="secondary"
             icon="eye-outline"
             title="Preview"
-            onPress={() => show('preview')}
+            onPress={openPreview}
           />
           {isComposing ? (
             <SubmitButton sending={sending} />
@@ -90,6 +97,8 @@ function Report({ view, isPreviewing }) {
         <QueuedSend key={send.id} send={send} onRetry={sends.retry} onDiscard={sends.discard} />
       ))}
       <PhotosNotice content={content} checklist={checklist} />
+      {isComposing && <FreeLeft counter="submissions" />}
+      <FreeLeft counter="previews" used={inspection.previewCount ?? 0} />
       <OutcomeCard summary={summary} findings={listFindings(content, checklist.items)} />
       {isComposing && <SendFields control={control} />}
       {isComposing && <CourtesyCopy inspection={inspection} sending={sending} />}

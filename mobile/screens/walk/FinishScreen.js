@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { listFindings } from '@toeboard/core/inspections/findings.js';
 import { isFinished } from '@toeboard/core/inspections/status.js';
+import { freeLeft } from '@toeboard/core/plans/limits.js';
 import { WithInspection } from '../../components/run/WithInspection.js';
 import { FindingCard } from '../../components/signoff/FindingCard.js';
 import { GapList } from '../../components/signoff/GapList.js';
@@ -13,6 +14,7 @@ import { Stack } from '../../components/ui/Stack.js';
 import { ROUTES } from '../../constants/routes.js';
 import { useBackTo } from '../../hooks/useBackTo.js';
 import { useCompletion } from '../../hooks/useCompletion.js';
+import { useCurrentPlan } from '../../hooks/useCurrentPlan.js';
 import { useOpenObservation } from '../../hooks/useOpenObservation.js';
 import { usePreviousVisit } from '../../hooks/usePreviousVisit.js';
 import { gapsOf } from '../../utils/gaps.js';
@@ -29,7 +31,10 @@ function Finish({ content, checklist, summary }) {
   const findings = listFindings(content, checklist.items);
   const gaps = gapsOf(content, checklist.items, findings);
   const isOpen = !isFinished(summary);
-  const nextUnrated = isOpen && gaps.unrated[0];
+  // A severity needs an observation, so one that the plan has no room for cannot hold up the finish.
+  const hasRoom =
+    useCurrentPlan() !== 'free' || freeLeft('observations', content.observations.length) > 0;
+  const nextUnrated = isOpen && gaps.unrated.find(({ observation }) => observation || hasRoom);
 
   const openItem = ({ id }) => navigation.popTo(ROUTES.inspection, { inspectionId, at: id });
 

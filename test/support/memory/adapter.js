@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { Problem } from '@toeboard/core/problems.js';
 import { AxiosError, AxiosHeaders } from 'axios';
 
@@ -43,9 +44,11 @@ export const createAdapter = (server) => async (config) => {
   server.requests.push(request);
   const { status, body } = await reply(server.routes, request);
   const isFile = ArrayBuffer.isView(body);
+  const text = isFile ? '' : (JSON.stringify(body) ?? '');
+  const asAsked = config.responseType === 'arraybuffer' ? Buffer.from(text) : text;
   const response = {
     status,
-    data: isFile ? body : (JSON.stringify(body) ?? ''),
+    data: isFile ? body : asAsked,
     headers: new AxiosHeaders({
       'content-type': isFile ? 'application/octet-stream' : 'application/json',
     }),
