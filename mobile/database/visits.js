@@ -1,3 +1,5 @@
+import { RECORD_COLUMNS, toRecord } from './records.js';
+
 /** The last visit to each site, newest first. SQLite fills a group from the row of its `max`. */
 export const listLastVisits = (sql) =>
   sql.all(
@@ -8,3 +10,11 @@ export const listLastVisits = (sql) =>
      FROM records WHERE user_id = $user AND type = 'inspection' AND live
      GROUP BY site_key ORDER BY startedAt DESC`,
   );
+
+export async function listInspectionsAt(sql, siteKey) {
+  const found = await sql.all(
+    `SELECT ${RECORD_COLUMNS} FROM records WHERE user_id = $user AND site_key = $siteKey AND live`,
+    { siteKey },
+  );
+  return found.map(toRecord);
+}

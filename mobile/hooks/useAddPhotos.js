@@ -1,4 +1,4 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useState } from 'react';
 import { showErrorToast } from '../services/toast.js';
 import { useGate } from './useGate.js';
@@ -21,11 +21,11 @@ export function useAddPhotos() {
   const { mutate } = useMutation({
     mutationKey,
     scope: ONE_AT_A_TIME,
-    async mutationFn({ observationId, uri, batch }) {
+    async mutationFn({ id, observationId, uri, batch }) {
       // Closing the paywall gives up the rest of a pick too.
       batch.isGivenUp ||= !(await admitInto('photos', observationId));
       if (batch.isGivenUp) return;
-      await save({ type: 'photo', id: newId(), observationId, sha256: await storeImage(uri) });
+      await save({ type: 'photo', id, observationId, sha256: await storeImage(uri) });
     },
     onError(failure) {
       setError(failure);
@@ -36,15 +36,19 @@ export function useAddPhotos() {
   function addPhotos(observationId, uris) {
     setError(null);
     const batch = { isGivenUp: false };
-    for (const uri of uris) mutate({ observationId, uri, batch });
+    for (const uri of uris) mutate({ id: newId(), observationId, uri, batch });
   }
 
   return { addPhotos, error };
 }
 
-/** How many of an observation's photos are still being resized and stored. */
-export const useArrivingPhotoCount = (observationId) =>
-  useIsMutating({
-    mutationKey,
-    predicate: ({ state }) => state.variables.observationId === observationId,
+/** How many of an observation's photos are still being resized, and not yet among `photos`. */
+export function useArrivingPhotoCount(observationId, photos) {
+  const arriving = useMutationState({
+    filters: { mutationKey, status: 'pending' },
+    select: ({ state }) => state.variables,
   });
+  return arriving.filter(
+    (one) => one.observationId === observationId && !photos.some(({ id }) => id === one.id),
+  ).length;
+}

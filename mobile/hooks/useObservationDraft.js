@@ -20,7 +20,7 @@ export function useObservationDraft({ inspectionId, observationId, finding }) {
   const { observation, item, photos, action } = finding;
   const navigation = useNavigation();
   const { remove } = useRecords();
-  const arrivingCount = useArrivingPhotoCount(observationId);
+  const arrivingCount = useArrivingPhotoCount(observationId, photos);
   const start = { inspectionId, itemId: item?.id, recommendation: item?.recommendation };
   const draft = useAutosave(
     observation ?? { type: 'observation', id: observationId, ...observationSchema.parse(start) },

@@ -21,6 +21,12 @@
       #root {
         display: flex;
       }
+      /* The navigator hides a covered screen by taking away its layout. A list there would measure
+         its rows as empty, draw them all and lose its place, so the screen is only made invisible. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* The splash, until the app has loaded. */
       #root:empty {
         background: url('/favicon.ico') center / 48px no-repeat;

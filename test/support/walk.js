@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
+import { assembleInspection } from '@toeboard/core/inspections/content.js';
+import { anInspection } from '@toeboard/core/test/support/records.js';
 
 // Screens underneath stay in the page, hidden. Roles leave them out, so these go by role.
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const radio = (scope, name) => scope.getByRole('radio', { name });
 
 export const photoTiles = (page) => page.getByRole('button', { name: /^Photo \d+/ });
@@ -14,6 +16,36 @@ export const liveScore = (page) => page.getByRole('group', { name: /^Score/ });
 
 /** @param {'Compliant' | 'Deficient' | 'N/A'} result Deficient opens the Observation Editor. */
 export const answer = (page, item, result) => radio(answersOf(page, item), result).click();
+
+/** Opens the Checklist Run of a new inspection. `stored()` reads its content from the server. */
+export async function openNewInspection(page, user, checklist) {
+  const inspection = anInspection({ groupId: user.group.id, checklistId: checklist.id });
+  const path = `/inspections/${inspection.id}`;
+  await user.ok.post('/sync', { deviceId: 'setup', records: [inspection] });
+  await page.goto(path);
+
+  async function stored() {
+    const reply = await user.ok.get(path);
+    return assembleInspection([reply.inspection, ...reply.records]);
+  }
+  return { inspection, stored };
+}
+
+/** Scrolls the checklist as a person would, until an item is in the upper half of the screen. */
+export async function scrollDownTo(page, item) {
+  const { width, height } = page.viewportSize();
+  await expect(liveScore(page)).toBeVisible();
+  await page.mouse.move(width / 2, height / 2);
+
+  async function isReached() {
+    const [top = Infinity] = await answersOf(page, item).evaluateAll((found) =>
+      found.map((answers) => answers.getBoundingClientRect().top),
+    );
+    if (top > height / 2) await page.mouse.wheel(0, height / 6);
+    return top <= height / 2;
+  }
+  await expect.poll(isReached, { intervals: [30] }).toBe(true);
+}
 
 export async function jumpToSection(page, name) {
   await page.getByRole('button', { name: /Jump to a section$/ }).click();

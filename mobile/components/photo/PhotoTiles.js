@@ -10,7 +10,7 @@ import { Thumbnail } from './Thumbnail.js';
 /** An observation's photos, each of which opens, and then those still being stored. */
 export function PhotoTiles({ inspectionId, observationId, photos, size }) {
   const navigation = useNavigation();
-  const arrivingCount = useArrivingPhotoCount(observationId);
+  const arrivingCount = useArrivingPhotoCount(observationId, photos);
   const open = ({ id }) =>
     navigation.navigate(ROUTES.photo, { inspectionId, observationId, photoId: id });
 

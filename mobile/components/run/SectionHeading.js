@@ -1,6 +1,6 @@
 import { RESULTS } from '@toeboard/core/inspections/results.js';
 import { counted } from '@toeboard/core/words.js';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useRun } from '../../hooks/useRun.js';
 import { SPACE, TARGET } from '../../styles/scales.js';
@@ -20,33 +20,22 @@ export function SectionHeading({ section, onPress }) {
   const sheet = useDisclosure();
   const total = section.items.length;
   const rest = unansweredIn(section, results);
-  const name = (
-    <Text variant="subheading" role="heading" aria-level={2} numberOfLines={2}>
-      {section.name}
-    </Text>
-  );
+  const Title = onPress ? Touchable : View;
+  const menu = onPress && { onPress, 'aria-label': `${section.name}. Jump to a section` };
 
   return (
     <Row style={styles.heading}>
-      <Row grow>
-        {onPress ? (
-          <Touchable
-            aria-label={`${section.name}. Jump to a section`}
-            onPress={onPress}
-            style={styles.menu}
-          >
-            {name}
-            <Icon name="chevron-down" size={18} color="text" />
-          </Touchable>
-        ) : (
-          name
-        )}
-        {total > 0 && (
-          <Text variant="detail" color="muted" style={styles.whole}>
-            {`${total - rest.length} of ${total}`}
+      <Title {...menu} style={styles.title}>
+        <Row gap="xs" style={styles.name}>
+          <Text variant="subheading" role="heading" aria-level={2} numberOfLines={menu ? 1 : 3}>
+            {section.name}
           </Text>
+          {menu && <Icon name="chevron-down" size={18} color="text" />}
+        </Row>
+        {total > 0 && (
+          <Text variant="detail" color="muted">{`${total - rest.length} of ${total}`}</Text>
         )}
-      </Row>
+      </Title>
       {total > 0 && rest.length === 0 && <Icon name="checkmark-circle" color="success" />}
       {rest.length > 0 && !isReadOnly && (
         <Button
@@ -76,13 +65,16 @@ export function SectionHeading({ section, onPress }) {
 
 const styles = StyleSheet.create({
   heading: { minHeight: TARGET.min },
-  menu: {
+  // Under a long name the count takes a second line, and the bar keeps its height.
+  title: {
+    flex: 1,
     flexDirection: 'row',
-    flexShrink: 1,
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: SPACE.xs,
+    columnGap: SPACE.sm,
     minHeight: TARGET.min,
   },
-  whole: { flexShrink: 0 },
+  name: { maxWidth: '100%' },
   markRest: { maxWidth: '36%' },
 });

@@ -5,8 +5,8 @@ import { Notice } from '../ui/Notice.js';
 
 const LOCKED = { tone: 'neutral', icon: 'lock-closed-outline' };
 const BY_STATUS = {
-  completed: { ...LOCKED, message: 'Completed. Reopen the inspection to make changes.' },
-  submitted: { ...LOCKED, message: 'Submitted. This inspection can no longer be changed.' },
+  completed: { ...LOCKED, message: 'Completed. Reopen it to make changes.' },
+  submitted: { ...LOCKED, message: 'Submitted. It can no longer be changed.' },
 };
 const SIGNED = { message: 'This inspection is signed. Any change voids the signatures.' };
 

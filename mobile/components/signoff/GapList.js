@@ -37,7 +37,7 @@ export function GapList({ gaps: { unrated, unanswered }, onOpenFinding, onOpenIt
         <>
           <Notice
             title={counted(unansweredCount, 'item is unanswered', 'items are unanswered')}
-            message="You can still finish. Unanswered items are not scored, and the report says how many there are."
+            message="You can still finish. The report shows what was left unanswered, and does not score it."
           />
           <Card flush>
             {unanswered.map(({ name, items }) => (

@@ -7,7 +7,7 @@ import { openApp } from './openApp.js';
 
 /**
  * Opens the app on an inspection.
- * @param {object} [options]
+ * @param {object} [options] Any others are services to hand in.
  * @param {(inspection, items) => object[]} [options.records] What it holds already.
  * @param {object} [options.fields] Of the inspection.
  * @param {string} [options.screenPath] Under the inspection's address, such as `/finish`.
@@ -17,6 +17,7 @@ export async function openInspection({
   records = () => [],
   fields,
   screenPath = '',
+  ...standIns
 } = {}) {
   const server = createMemoryServer({ checklists: [checklist], company: { plan: 'full' } });
   const inspection = anInspection({
@@ -25,7 +26,11 @@ export async function openInspection({
     ...fields,
   });
   server.seed([inspection, ...records(inspection, checklist.items)]);
-  const { services } = await openApp({ server, path: `inspections/${inspection.id}${screenPath}` });
+  const { services } = await openApp({
+    server,
+    path: `inspections/${inspection.id}${screenPath}`,
+    ...standIns,
+  });
 
   /** Waits until the server's copy of the inspection matches. */
   const expectStored = (expected) =>
@@ -41,7 +46,9 @@ export async function openInspection({
 export const findAnswer = async ({ question }, name) =>
   within(await screen.findByLabelText(question)).getByRole('radio', { name });
 
-export const answer = async (item, name) => fireEvent.press(await findAnswer(item, name));
+export async function answer(item, name) {
+  fireEvent.press(await findAnswer(item, name));
+}
 
 /** Draws a stroke through `points`, on a surface that is laid out at `size`. */
 export async function draw(label, size, points, { endsAs = State.END } = {}) {
