@@ -1,6 +1,8 @@
+export const formatCount = (count) => count.toLocaleString('en-US');
+
 /** `1 finding`, `2,000 findings` */
 export const counted = (count, singular, plural = `${singular}s`) =>
-  `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  `${formatCount(count)} ${count === 1 ? singular : plural}`;
 
 /** At most `length` characters of a text, ending in an ellipsis if it was cut. */
 export function shortened(text, length) {

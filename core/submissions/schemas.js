@@ -5,7 +5,9 @@ import { email, id, instant, orEmpty, sha256 } from '../fields.js';
 import { REPORT_FORMATS } from '../reports/formats.js';
 import { REPORT_TEMPLATES, STANDARD_TEMPLATE } from '../reports/templates.js';
 
-const recipients = z
+export const NO_RECIPIENTS = 'Add at least one recipient';
+
+export const recipientsSchema = z
   .array(email(), 'Send a list of email addresses')
   .overwrite(uniq)
   .max(BOUNDS.recipients, `Send to at most ${BOUNDS.recipients} recipients`);
@@ -19,11 +21,11 @@ export const sendChoicesSchema = z
       z.enum(Object.keys(REPORT_TEMPLATES), 'Choose a template'),
       STANDARD_TEMPLATE,
     ),
-    recipients: orEmpty(recipients, []),
+    recipients: orEmpty(recipientsSchema, []),
   })
   .refine((choices) => choices.kind === 'courtesy' || choices.recipients.length > 0, {
     path: ['recipients'],
-    error: 'Add at least one recipient',
+    error: NO_RECIPIENTS,
   });
 
 /** `id` makes a retry harmless, and `contentHash` is the seal of what the sender saw. */

@@ -34,6 +34,8 @@ export const ROUTES = {
   checklist: 'Checklist',
   checklistUpload: 'ChecklistUpload',
   schedules: 'Schedules',
+  schedule: 'Schedule',
+  newSchedule: 'NewSchedule',
   integrations: 'Integrations',
 
   plan: 'Plan',

@@ -4,6 +4,7 @@ import { ACCOUNT_SCREENS } from './accountScreens.js';
 import { CHECKLIST_SCREENS } from './checklistScreens.js';
 import { PLAN_SCREENS } from './planScreens.js';
 import { REPORT_SCREENS } from './reportScreens.js';
+import { SCHEDULE_SCREENS } from './scheduleScreens.js';
 import { SETUP_SCREENS } from './setupScreens.js';
 import { SYNC_SCREENS } from './syncScreens.js';
 import { WALK_SCREENS } from './walkScreens.js';
@@ -25,6 +26,7 @@ export const SCREENS = [
   ...ACCOUNT_SCREENS,
   ...PLAN_SCREENS,
   ...SYNC_SCREENS,
+  ...SCHEDULE_SCREENS,
   ...CHECKLIST_SCREENS,
   // Any other address.
   { name: ROUTES.notFound, path: '*', component: NotFoundScreen },

@@ -1,11 +1,19 @@
 import { ROUTES } from '../constants/routes.js';
 import { AdminScreen } from '../screens/admin/AdminScreen.js';
+import { AnalyticsScreen } from '../screens/analytics/AnalyticsScreen.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
 
 /** In the order shown. `icon` names the filled one, which has an `-outline` twin. */
 export const TABS = [
   { name: ROUTES.home, path: '', title: 'Home', icon: 'clipboard', component: HomeScreen },
+  {
+    name: ROUTES.analytics,
+    path: 'analytics',
+    title: 'Analytics',
+    icon: 'stats-chart',
+    component: AnalyticsScreen,
+  },
   {
     name: ROUTES.admin,
     path: 'admin',

@@ -10,6 +10,7 @@ import { INSPECTION_ROUTES } from './inspections.js';
 import { INVITATION_ROUTES } from './invitations.js';
 import { MEDIA_ROUTES } from './media.js';
 import { PLAN_ROUTES } from './plan.js';
+import { SCHEDULE_ROUTES } from './schedules.js';
 import { SUBMISSION_ROUTES } from './submissions.js';
 import { SYNC_ROUTES } from './sync.js';
 import { USER_ROUTES } from './users.js';
@@ -34,4 +35,5 @@ export const ROUTES = [
   ...ACTION_ROUTES,
   ...FIX_LINK_ROUTES,
   ...ANALYTICS_ROUTES,
+  ...SCHEDULE_ROUTES,
 ];

@@ -11,6 +11,7 @@ const LIMITS = {
   codeRequest: { tries: 5, minutes: 60 },
   acceptInvitation: { tries: 10, minutes: 15 },
   // By company.
+  scheduledReport: { tries: 20, minutes: 60 },
   invite: { tries: 200, minutes: 60 },
   fixLink: { tries: 200, minutes: 60 },
   // By fix link.

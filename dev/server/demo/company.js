@@ -2,6 +2,7 @@ import { updateCompany } from '@toeboard/server/data/companies.js';
 import { foundCompany } from '@toeboard/server/logic/accounts.js';
 import { createGroup } from '@toeboard/server/logic/groups.js';
 import { uploadImage } from '@toeboard/server/logic/media.js';
+import { createSchedule } from '@toeboard/server/logic/schedules.js';
 import { addUser } from '@toeboard/server/logic/users.js';
 import { seedHistory } from './history.js';
 import { DEMO_ADMIN, DEMO_INSPECTOR } from './logins.js';
@@ -29,5 +30,11 @@ export async function seedCompany(services, { passwordHash, timeZone }) {
     const place = { companyId, groupIds, role: 'inspector', createdAt: clock.now() };
     await addUser(db, { ...loginOf(person), ...place });
   }
+  await createSchedule(services, admin, {
+    name: 'Monthly safety review',
+    cadence: 'monthly',
+    recipients: [admin.email],
+    filterJson: {},
+  });
   await seedHistory(services, { companyId, timeZone });
 }

@@ -7,4 +7,10 @@ export const ADMIN_MENU = [
     subtitle: 'Browse the library or upload your own',
     icon: 'list-outline',
   },
+  {
+    route: ROUTES.schedules,
+    title: 'Scheduled reports',
+    subtitle: 'Analytics by mail, weekly or monthly',
+    icon: 'calendar-outline',
+  },
 ];
