@@ -1,11 +1,14 @@
 import { dateIn, formatDate, formatTime } from '@toeboard/core/dates.js';
 import { useFromClock } from './useClock.js';
 
-/** Gives a function from a moment to `today at 4:00 PM` or `Jan 7 at 4:00 PM`, in the device's time. */
-export function useDescribeMoment() {
+/**
+ * Gives a function from a moment to `today at 4:00 PM` or `Jan 7 at 4:00 PM`, in the device's time.
+ * @param {string} [beforeDate] Such as `on `. It is left out before `today`.
+ */
+export function useDescribeMoment(beforeDate = '') {
   const today = useFromClock(dateIn);
   return (moment) => {
     const date = dateIn(moment);
-    return `${date === today ? 'today' : formatDate(date, today)} at ${formatTime(moment)}`;
+    return `${date === today ? 'today' : beforeDate + formatDate(date, today)} at ${formatTime(moment)}`;
   };
 }

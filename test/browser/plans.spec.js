@@ -31,7 +31,7 @@ test('acceptance check 1: with 2 inspections this month, New inspection shows th
 
   const paywall = page.getByRole('dialog', { name: 'Limit reached' });
   await expect(paywall).toContainText(
-    'Your company has used both free inspections for January. You get 2 more Jan 31 at 4:00 PM your time.',
+    'Your company has used both free inspections for January. You get 2 more on Jan 31 at 4:00 PM your time.',
   );
   expect(await countInspections()).toBe(2);
   await expectAccessible(page);

@@ -18,7 +18,7 @@ export function describeLeft(counter, used) {
  */
 export function FreeLeft({ counter, used }) {
   const { plan, month, resetsAt, usage } = usePlan();
-  const describe = useDescribeMoment();
+  const describe = useDescribeMoment('on ');
   if (plan !== 'free') return null;
 
   const { most, noun, per } = FREE_LIMITS[counter];

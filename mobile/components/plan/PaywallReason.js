@@ -14,7 +14,7 @@ const OFFLINE =
 
 /** Which limit it is, and when it comes back, or that it does not. */
 export function PaywallReason({ refusal }) {
-  const describe = useDescribeMoment();
+  const describe = useDescribeMoment('on ');
   const { counter, month, resetsAt } = refusal.details;
   if (!counter) return <Text>{isOfflineRefusal(refusal) ? OFFLINE : refusal.message}</Text>;
 

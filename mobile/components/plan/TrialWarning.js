@@ -5,7 +5,7 @@ import { Notice } from '../ui/Notice.js';
 
 export function TrialWarning({ action }) {
   const { daysLeft, trialEndsAt } = usePlan();
-  const describe = useDescribeMoment();
+  const describe = useDescribeMoment('on ');
   return (
     <Notice
       icon="time-outline"

@@ -1,3 +1,4 @@
+import { isPlanRefusal } from '@toeboard/core/plans/refusals.js';
 import { EmptyState } from './EmptyState.js';
 
 function describe({ code, message }) {
@@ -7,6 +8,9 @@ function describe({ code, message }) {
       title: message,
       message: 'This needs a connection. Check yours, then try again.',
     };
+  }
+  if (isPlanRefusal({ code })) {
+    return { icon: 'lock-closed-outline', title: 'Not on the free plan', message };
   }
   if (code === 'not_found') return { icon: 'help-circle-outline', title: 'Not found', message };
   return { icon: 'alert-circle-outline', title: "That didn't load", message };

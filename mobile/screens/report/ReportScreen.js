@@ -43,6 +43,11 @@ function Report({ view, isPreviewing }) {
     scrollRef.current?.scrollTo({ y: 0 });
   }
 
+  function sendAgain() {
+    again.open();
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
   function onSent({ kind, submission }) {
     if (submission && kind === 'full') setJustSubmitted(true);
     if (submission && kind === 'courtesy') showToast('The courtesy copy is on its way.');
@@ -104,7 +109,7 @@ function Report({ view, isPreviewing }) {
       {isComposing && <CourtesyCopy inspection={inspection} sending={sending} />}
       <History inspectionId={inspection.id} isSubmitted={isSubmitted} />
       {isSubmitted && !isComposing && (
-        <Button variant="secondary" icon="mail-outline" title="Send again" onPress={again.open} />
+        <Button variant="secondary" icon="mail-outline" title="Send again" onPress={sendAgain} />
       )}
     </Screen>
   );
