@@ -66,6 +66,12 @@ const useStyles = themedStyles((colors) => {
     destructive: { backgroundColor: colors.danger },
     secondary: outlined,
     danger: outlined,
-    link: { minHeight: TARGET.min, minWidth: TARGET.min, paddingHorizontal: 0, gap: SPACE.xs },
+    link: {
+      minHeight: TARGET.min,
+      minWidth: TARGET.min,
+      marginHorizontal: -SPACE.sm,
+      paddingHorizontal: SPACE.sm,
+      gap: SPACE.xs,
+    },
   };
 });
