@@ -1,3 +1,4 @@
+import { limitAsync } from 'es-toolkit';
 import { checklistReply, checklistsReply } from '../api/replies.js';
 import {
   findChecklist,
@@ -8,13 +9,16 @@ import {
 import { readValue, writeValue } from '../database/values.js';
 import { oneAtATime } from './oneAtATime.js';
 
+const DOWNLOADS_AT_ONCE = 4;
+
 /** Keeps every current checklist on the device, and each older version that an inspection uses. */
 export function createChecklists({ api, db }) {
-  async function download(id) {
+  // A few at a time, or a new device's first inspections would queue behind all of them.
+  const download = limitAsync(async (id) => {
     const checklist = await api.get(`/checklists/${id}`, undefined, { reply: checklistReply });
     await db.write((sql) => putChecklist(sql, checklist));
     return checklist;
-  }
+  }, DOWNLOADS_AT_ONCE);
 
   async function downloadMissing(ids) {
     const missingIds = await db.read((sql) => listMissingChecklistIds(sql, ids));

@@ -22,9 +22,10 @@ export function createInspections({ api, db, services }) {
   }
 
   return {
-    async list(filters) {
+    list(filters) {
       // A device with no room left still shows its list, with the summaries that it has.
-      await db.write(refreshSummaries).catch(services.log);
+      db.write(refreshSummaries).catch(services.log);
+      // Queued right behind it, so that no page of a pull comes between the two.
       return db.read((sql) => listInspections(sql, filters));
     },
 
