@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { html } from '../../html.js';
 import { WORDING } from '../wording.js';
 import { badge, lines, link, note, photo, section } from './parts.js';
@@ -8,25 +9,37 @@ const detail = ({ label, text, isBrief }) =>
     <dd>${lines(text)}</dd>
   </div>`;
 
-// A single photo stands beside the text. Several go in rows below it.
-const finding = ({ title, badges, question, citation, details, photos }, imageUrl) =>
-  html`<article class="finding">
+const SHORT_TEXT = 600;
+const FEW_PHOTOS = 6;
+
+/** A short finding stays on one page, with its photo beside the text if it has just one. */
+function layoutOf({ details, photos }) {
+  const isShort =
+    sumBy(details, ({ text }) => text.length) <= SHORT_TEXT && photos.length <= FEW_PHOTOS;
+  if (!isShort) return 'stacked';
+  return photos.length === 1 ? 'beside whole' : 'stacked whole';
+}
+
+function card(finding, imageUrl) {
+  const { title, badges, question, citation, details, photos } = finding;
+  return html`<article class="finding ${layoutOf(finding)}">
     <header>
       <h3>${title}</h3>
       ${badges.map(badge)}
     </header>
-    <div class="${photos.length === 1 ? 'beside' : 'below'}">
+    <div class="body">
       <div>
         ${question && html`<p>${question}</p>`} ${citation && html`<p>${link(citation)}</p>`}
         <dl>${details.map(detail)}</dl>
       </div>
-      <div class="photos">${photos.map((each) => photo(each, imageUrl))}</div>
+      <div class="photos ${photos.length > 2 && 'many'}">
+        ${photos.map((each) => photo(each, imageUrl))}
+      </div>
     </div>
   </article>`;
+}
 
 export function findings(report, imageUrl) {
-  if (report.findings.length === 0) return section(WORDING.findings, note(WORDING.noFindings));
-
-  const cards = report.findings.map((each) => finding(each, imageUrl));
-  return section(WORDING.findings, cards, 'new-page');
+  const cards = report.findings.map((finding) => card(finding, imageUrl));
+  return section(WORDING.findings, cards.length > 0 ? cards : note(WORDING.noFindings));
 }

@@ -1,9 +1,9 @@
 import { WORDING } from '@toeboard/core/reports/wording.js';
-import { TextRun } from 'docx';
+import { Tab, TextRun } from 'docx';
 import { chunk, compact } from 'es-toolkit';
 import {
   badge,
-  NEW_PAGE,
+  lines,
   grid,
   heading,
   link,
@@ -12,8 +12,9 @@ import {
   picture,
   subheading,
 } from './parts.js';
+import { COLORS } from './styles.js';
 
-const PHOTO_BOX = { width: 325, height: 220 };
+const PHOTO_BOX = { width: 325, height: 195 };
 
 function photoRows(photos, pictures) {
   const cell = (photo) => ({
@@ -28,10 +29,17 @@ function photoRows(photos, pictures) {
 
 function finding({ title, badges, question, citation, details, photos }, pictures) {
   const hasPhotos = photos.length > 0;
-  const detail = ({ label, text }, index) => [
-    paragraph(label, { style: 'Label', keepNext: true }),
-    paragraph(text, { keepNext: hasPhotos || index < details.length - 1 }),
-  ];
+  const detail = ({ label, text }, index) =>
+    paragraph(
+      [
+        new TextRun({ children: [label, new Tab()], size: 18, color: COLORS.muted }),
+        ...lines(text),
+      ],
+      {
+        style: 'Detail',
+        keepNext: hasPhotos || index < details.length - 1,
+      },
+    );
   return [
     subheading(title),
     paragraph(
@@ -45,11 +53,8 @@ function finding({ title, badges, question, citation, details, photos }, picture
   ];
 }
 
-export function findings(report, pictures) {
-  if (report.findings.length === 0) return [heading(WORDING.findings), note(WORDING.noFindings)];
-
-  return [
-    heading(WORDING.findings, NEW_PAGE),
-    report.findings.map((each) => finding(each, pictures)),
-  ];
-}
+export const findings = (report, pictures) => [
+  heading(WORDING.findings),
+  report.findings.length === 0 && note(WORDING.noFindings),
+  report.findings.map((each) => finding(each, pictures)),
+];

@@ -16,12 +16,11 @@ import { COLORS, rule, TEXT_WIDTH } from './styles.js';
 const NO_BREAK_SPACE = '\u00A0';
 const CELL_MARGINS = { top: 90, bottom: 70, left: 100, right: 100 };
 
-export const NEW_PAGE = { pageBreakBefore: true, spacing: { before: 0 } };
 export const UNDERLINED = { borders: { bottom: rule(COLORS.line) } };
 
 export const fill = (color) => ({ shading: { type: ShadingType.CLEAR, fill: color } });
 
-const lines = (text) =>
+export const lines = (text) =>
   text.split('\n').map((line, index) => new TextRun({ text: line, break: Math.min(index, 1) }));
 
 /** @param {string | object | object[]} content Text, with its line breaks, or runs. */

@@ -4,7 +4,6 @@ import { AlignmentType, TextRun, VerticalAlignTable } from 'docx';
 import { chunk } from 'es-toolkit';
 import {
   badge,
-  NEW_PAGE,
   fill,
   grid,
   heading,
@@ -50,7 +49,7 @@ export function summary(report) {
   const scoreRows = report.sectionScores.map(scoreCells);
   const actions = actionsTable(report, { badge });
   return [
-    heading(WORDING.summary, NEW_PAGE),
+    heading(WORDING.summary, { pageBreakBefore: true, spacing: { before: 0 } }),
     grid([13, 37, 13, 37], factRows),
     scoreRows.length > 0 && [
       subheading(WORDING.sectionScores),
