@@ -3,8 +3,9 @@ import {
   companySchema,
   profileSchema,
 } from '@toeboard/core/accounts/schemas.js';
+import { brandingSchema } from '@toeboard/core/reports/branding.js';
 import { changeProfile, readAccount } from '../logic/accounts.js';
-import { changeCompany } from '../logic/companies.js';
+import { changeBranding, changeCompany } from '../logic/companies.js';
 import { changePassword } from '../logic/signIn.js';
 import { someOf } from './params.js';
 
@@ -39,5 +40,13 @@ export const ACCOUNT_ROUTES = [
     access: 'admin',
     body: someOf(companySchema),
     handle: ({ services, user, body }) => changeCompany(services, user, body),
+  },
+  {
+    method: 'put',
+    path: '/company/branding',
+    summary: "Set the logo and the cover letter of the company's reports",
+    access: 'admin',
+    body: brandingSchema,
+    handle: ({ services, user, body }) => changeBranding(services, user, body),
   },
 ];

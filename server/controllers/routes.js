@@ -7,6 +7,7 @@ import { FIX_LINK_ROUTES } from './fixLinks.js';
 import { GROUP_ROUTES } from './groups.js';
 import { HEALTH_ROUTES } from './health.js';
 import { INSPECTION_ROUTES } from './inspections.js';
+import { INTEGRATION_ROUTES } from './integrations.js';
 import { INVITATION_ROUTES } from './invitations.js';
 import { MEDIA_ROUTES } from './media.js';
 import { PLAN_ROUTES } from './plan.js';
@@ -36,4 +37,5 @@ export const ROUTES = [
   ...FIX_LINK_ROUTES,
   ...ANALYTICS_ROUTES,
   ...SCHEDULE_ROUTES,
+  ...INTEGRATION_ROUTES,
 ];

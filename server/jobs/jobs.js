@@ -1,5 +1,6 @@
 import { ACCOUNT_JOBS } from './accounts.js';
 import { ACTION_JOBS } from './actions.js';
+import { INTEGRATION_JOBS } from './integrations.js';
 import { MAIL_JOBS } from './mail.js';
 import { PLAN_JOBS } from './plans.js';
 import { REPORT_JOBS } from './reports.js';
@@ -9,6 +10,7 @@ import { SCHEDULE_JOBS } from './schedules.js';
 export const JOBS = [
   ...ACCOUNT_JOBS,
   ...ACTION_JOBS,
+  ...INTEGRATION_JOBS,
   ...MAIL_JOBS,
   ...PLAN_JOBS,
   ...REPORT_JOBS,

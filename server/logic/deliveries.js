@@ -4,7 +4,7 @@ import { Problem } from '@toeboard/core/problems.js';
 import { REPORT_FORMATS } from '@toeboard/core/reports/formats.js';
 import { findDelivery, findSubmission, moveDelivery } from '../data/submissions.js';
 import { reportMail } from '../mail/report.js';
-import { isRefusal } from '../services/mailer.js';
+import { explainMailFailure, isRefusal } from '../services/mailer.js';
 import { inCompanyWrite } from './companyWrite.js';
 import { downloadLinkFor } from './downloads.js';
 import { fixLinkForReport } from './fixLinkMail.js';
@@ -27,19 +27,28 @@ export const queueDeliveries = ({ jobs }, trx, deliveries) =>
     deliveries.map(({ id }) => ({ deliveryId: id })),
   );
 
+/** The mail that carries a submission's file, or `link` in its place if the file is too large. */
+export async function mailCarrying(services, submission, { link, closing }) {
+  const { digest, fileKey, fileName, format } = submission;
+  const content = await readFile(services, fileKey);
+  const download = content.length > LARGEST_ATTACHMENT && link;
+  const attachment = { filename: fileName, contentType: REPORT_FORMATS[format].mimeType, content };
+  return {
+    ...reportMail(digest, { download, closing }),
+    attachments: download ? [] : [attachment],
+  };
+}
+
 async function send(services, delivery) {
   const { db, config, mailer } = services;
   const submission = await findSubmission(db, delivery.submissionId);
-  const { digest, fileKey, fileName, format, inspectionId } = submission;
-  const content = await readFile(services, fileKey);
-  const download = content.length > LARGEST_ATTACHMENT && downloadLinkFor(config, delivery);
-  const attachment = { filename: fileName, contentType: REPORT_FORMATS[format].mimeType, content };
+  const { inspectionId } = submission;
   const fixLink = await fixLinkForReport(services, { inspectionId, email: delivery.email });
+  const link = downloadLinkFor(config, delivery);
   await mailer.send({
-    ...reportMail(digest, { download, closing: fixLink?.blocks }),
+    ...(await mailCarrying(services, submission, { link, closing: fixLink?.blocks })),
     to: delivery.email,
     messageId: messageIdFor(config, delivery.id),
-    attachments: download ? [] : [attachment],
   });
   await fixLink?.markSent();
 }
@@ -53,9 +62,7 @@ export async function mailReport(services, { deliveryId }, { isLastTry }) {
   try {
     await send(services, delivery);
   } catch (error) {
-    const reason = error.response
-      ? `The mail server said: ${error.response}`
-      : 'The report could not be handed to the mail server.';
+    const reason = explainMailFailure(error);
     const state = isRefusal(error) || isLastTry ? 'failed' : 'queued';
     await moveDelivery(db, delivery, { state, reason });
     if (isRefusal(error)) return;

@@ -20,8 +20,7 @@ export async function changeGroup({ db }, { companyId }, id, changes) {
   return group;
 }
 
-export async function requireOwnGroups(db, companyId, groupIds) {
+export async function requireOwnGroups(db, companyId, groupIds, field = 'groupIds') {
   const ownIds = (await listGroups(db, companyId)).map((group) => group.id);
-  if (!isSubset(ownIds, groupIds))
-    throw invalidField('groupIds', 'Choose among your company’s groups');
+  if (!isSubset(ownIds, groupIds)) throw invalidField(field, 'Choose among your company’s groups');
 }

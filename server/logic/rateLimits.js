@@ -14,6 +14,7 @@ const LIMITS = {
   scheduledReport: { tries: 20, minutes: 60 },
   invite: { tries: 200, minutes: 60 },
   fixLink: { tries: 200, minutes: 60 },
+  integrationTest: { tries: 60, minutes: 60 },
   // By fix link.
   fixReply: { tries: 200, minutes: 60 },
 };

@@ -15,6 +15,7 @@ import { digestOf } from '../mail/report.js';
 import { inCompanyWrite } from './companyWrite.js';
 import { newDelivery, queueDeliveries } from './deliveries.js';
 import { readInspection, requireInspection } from './inspections.js';
+import { queueForProjects } from './integrationDelivery.js';
 import { writeRecords } from './records.js';
 import { makeReport } from './reports.js';
 import { checkSendLimit, countSend } from './usage.js';
@@ -64,6 +65,7 @@ async function accept(services, write, { user, request, made }) {
   if (submitsInspection(request, inspection)) {
     const records = [{ type: 'inspection', id: inspection.id, submittedAt: submission.sentAt }];
     await writeRecords(services, write, { inspectionId: inspection.id, user, records });
+    await queueForProjects(services, trx, { inspection, submission });
   }
 }
 

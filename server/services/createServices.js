@@ -5,6 +5,7 @@ import { createLog } from './log.js';
 import { createMailer } from './mailer.js';
 import { createMediaStore } from './mediaStore.js';
 import { createPrinter } from './printer.js';
+import { createWebhooks } from './webhooks.js';
 
 /** Everything that the logic is handed. Nothing connects until it is first used. */
 export function createServices(config, { log = createLog(config.logLevel), ...given } = {}) {
@@ -17,6 +18,7 @@ export function createServices(config, { log = createLog(config.logLevel), ...gi
     mailer: createMailer(config),
     media: createMediaStore(config.mediaDir),
     printer: createPrinter({ executablePath: config.chromiumPath, log }),
+    webhooks: createWebhooks(),
     ...given,
   };
 }

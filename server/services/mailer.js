@@ -11,3 +11,8 @@ export function createMailer({ smtpUrl, mailFrom }) {
 /** Whether the mail server refused this recipient or this message for good. */
 export const isRefusal = (error) =>
   error.responseCode >= 500 && ['EENVELOPE', 'EMESSAGE'].includes(error.code);
+
+export const explainMailFailure = ({ response }) =>
+  response
+    ? `The mail server said: ${response}`
+    : 'The message could not be handed to the mail server.';

@@ -1,0 +1,65 @@
+import { siteKeyOf } from '@toeboard/core/inspections/sites.js';
+import { uniqBy } from 'es-toolkit';
+import { findIntegration, listIntegrations, updateIntegration } from '../data/integrations.js';
+import {
+  endProjectDelivery,
+  findProjectDelivery,
+  insertProjectDeliveries,
+  requeueFailedDeliveries,
+} from '../data/projectDeliveries.js';
+import { findSubmission } from '../data/submissions.js';
+import { isRefusal } from '../services/mailer.js';
+import { downloadLinkFor } from './downloads.js';
+import { CONNECTED, failedWith, providerOf } from './integrationProviders.js';
+
+const JOB = 'deliver-to-project';
+
+const covers = (integration, inspection) =>
+  integration.groupId
+    ? integration.groupId === inspection.groupId
+    : siteKeyOf(integration) === siteKeyOf(inspection);
+
+/** Queues a submitted report for each project that is connected to its site or its group. */
+export async function queueForProjects({ jobs }, trx, { inspection, submission }) {
+  const integrations = await listIntegrations(trx, inspection.companyId);
+  const covering = integrations.filter((integration) => covers(integration, inspection));
+  const projects = uniqBy(covering, ({ address, projectRef }) => `${address} ${projectRef}`);
+  if (projects.length === 0) return;
+
+  const deliveries = projects.map(({ id }) => ({
+    integrationId: id,
+    submissionId: submission.id,
+    state: 'queued',
+    queuedAt: submission.sentAt,
+  }));
+  await jobs.queue(trx, JOB, await insertProjectDeliveries(trx, deliveries));
+}
+
+/** Records that a project was reached, and sends it the reports that had been given up on. */
+export const markReached = ({ db, jobs, clock }, { id }) =>
+  db.transaction(async (trx) => {
+    await updateIntegration(trx, id, CONNECTED);
+    const missed = await requeueFailedDeliveries(trx, id, clock.now());
+    if (missed.length > 0) await jobs.queue(trx, JOB, missed);
+  });
+
+/** The job that hands one report to one project. Disconnecting ends its retries. */
+export async function deliverToProject(services, { id }, { isLastTry }) {
+  const { db, config } = services;
+  const delivery = await findProjectDelivery(db, id);
+  const integration = delivery && (await findIntegration(db, delivery.integrationId));
+  if (!integration || delivery.state !== 'queued') return;
+
+  const submission = await findSubmission(db, delivery.submissionId);
+  const link = downloadLinkFor(config, delivery);
+  try {
+    await providerOf(integration).sendReport(services, integration, { id, submission, link });
+  } catch (error) {
+    if (isRefusal(error) || isLastTry) await endProjectDelivery(db, id, 'failed');
+    await updateIntegration(db, integration.id, failedWith(integration, error));
+    if (isRefusal(error)) return;
+    throw error;
+  }
+  await endProjectDelivery(db, id, 'sent');
+  await markReached(services, integration);
+}
