@@ -1,7 +1,7 @@
 import { expectAccessible } from '../support/axe.js';
 import { expect, test } from '../support/fixtures.js';
+import { button } from '../support/walk.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
 const codeMailedTo = async (server, email) =>
   (await server.inbox.waitFor(email)).text.match(/\b\d{6}\b/)[0];

@@ -3,8 +3,8 @@ import { uploadChecklist } from '@toeboard/server/test/support/checklists.js';
 import { markSubmitted, push } from '@toeboard/server/test/support/sync.js';
 import { expectAccessible } from '../support/axe.js';
 import { expect, test } from '../support/fixtures.js';
+import { button } from '../support/walk.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const card = (page, site) => page.getByRole('button', { name: new RegExp(`^${site}`) });
 
 async function chooseFromMenu(page, site, command) {
