@@ -15,28 +15,28 @@ const httpsUrl = required(line(MAX_URL_LENGTH), BAD_URL).pipe(
   z.url({ protocol: /^https$/, normalize: true, error: BAD_URL }),
 );
 
-const project = z.object({
-  projectRef: required(line(), 'Enter the project’s name or number'),
-  groupId: orEmpty(id('Choose a group')),
-  siteName: orEmpty(line(), ''),
-  client: orEmpty(line(), ''),
-});
+const projectRef = required(line(), 'Enter the project’s name or number');
+
+/** Which project, and how it is reached. */
+export const projectSchema = z.discriminatedUnion(
+  'provider',
+  [
+    z.object({ provider: z.literal('project_email'), projectRef, address: email() }),
+    z.object({ provider: z.literal('webhook'), projectRef, address: httpsUrl }),
+  ],
+  'Choose how to connect',
+);
 
 // Nothing covers the whole company, so that one client's report never reaches another's project.
-function checkCoverage({ groupId, siteName, client }, context) {
-  if (groupId ? siteName || client : !siteName) {
-    context.addIssue({ code: 'custom', path: ['groupId'], message: 'Choose one site or group' });
-  }
-}
+const coverageSchema = z
+  .object({
+    groupId: orEmpty(id('Choose a group')),
+    siteName: orEmpty(line(), ''),
+    client: orEmpty(line(), ''),
+  })
+  .refine(({ groupId, siteName, client }) => (groupId ? !siteName && !client : siteName), {
+    path: ['groupId'],
+    error: 'Choose one site or group',
+  });
 
-/** A connection to a project. It covers a group, or the site of that `siteName` and `client`. */
-export const integrationSchema = z
-  .discriminatedUnion(
-    'provider',
-    [
-      project.extend({ provider: z.literal('project_email'), address: email() }),
-      project.extend({ provider: z.literal('webhook'), address: httpsUrl }),
-    ],
-    'Choose how to connect',
-  )
-  .superRefine(checkCoverage);
+export const integrationSchema = projectSchema.and(coverageSchema);

@@ -37,6 +37,7 @@ export const ROUTES = {
   schedule: 'Schedule',
   newSchedule: 'NewSchedule',
   integrations: 'Integrations',
+  newIntegration: 'NewIntegration',
 
   plan: 'Plan',
   sync: 'Sync',

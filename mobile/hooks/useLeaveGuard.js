@@ -10,6 +10,8 @@ const QUESTION = {
   destructive: true,
 };
 
+export const confirmDiscard = () => confirm(QUESTION);
+
 /**
  * Asks before the user leaves a screen with unsaved changes.
  * @returns {(navigate: () => void) => void} Leaves without asking, for use after a save.
@@ -19,7 +21,7 @@ export function useLeaveGuard(hasChanges) {
   const isSaved = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const mayLeave = await (isSaved.current || confirm(QUESTION));
+    const mayLeave = await (isSaved.current || confirmDiscard());
     if (mayLeave) navigation.dispatch(data.action);
   });
 

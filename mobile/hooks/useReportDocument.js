@@ -61,6 +61,16 @@ function useImageUrls(report) {
   return useQuery({ queryKey: ['reportImages', names], queryFn: findUrls, ...WHILE_OPEN });
 }
 
+/** A query for `{ report, html }`, with the images that the device has or can fetch. */
+export function useRenderedReport(report) {
+  const { data: urls, error, refetch } = useImageUrls(report);
+  const data = useMemo(
+    () => urls && { report, html: reportHtml(report, (name) => urls[name]) },
+    [report, urls],
+  );
+  return { data, error, refetch };
+}
+
 /**
  * A query for `{ report, html }`, made from what is on the device. Each use counts as one preview,
  * and only the free plan waits for the server to allow it.
@@ -75,13 +85,8 @@ export function useReportDocument({ content, checklist }, template) {
     () => buildReport({ content, checklist, company, plan, previousVisit, people, template }),
     [content, checklist, company, plan, previousVisit, people, template],
   );
-  const images = useImageUrls(report);
-  const urls = images.data;
-  const data = useMemo(
-    () => urls && { report, html: reportHtml(report, (name) => urls[name]) },
-    [report, urls],
-  );
+  const rendered = useRenderedReport(report);
 
-  const needed = plan === 'free' ? [count, visit, images] : [visit, images];
-  return needed.find((query) => query.data === undefined) ?? { data };
+  const needed = plan === 'free' ? [count, visit, rendered] : [visit, rendered];
+  return needed.find((query) => query.data === undefined) ?? rendered;
 }

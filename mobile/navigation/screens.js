@@ -1,6 +1,7 @@
 import { ROUTES } from '../constants/routes.js';
 import { NotFoundScreen } from '../screens/NotFoundScreen.js';
 import { ACCOUNT_SCREENS } from './accountScreens.js';
+import { ADMIN_SCREENS } from './adminScreens.js';
 import { CHECKLIST_SCREENS } from './checklistScreens.js';
 import { PLAN_SCREENS } from './planScreens.js';
 import { REPORT_SCREENS } from './reportScreens.js';
@@ -27,6 +28,7 @@ export const SCREENS = [
   ...PLAN_SCREENS,
   ...SYNC_SCREENS,
   ...SCHEDULE_SCREENS,
+  ...ADMIN_SCREENS,
   ...CHECKLIST_SCREENS,
   // Any other address.
   { name: ROUTES.notFound, path: '*', component: NotFoundScreen },

@@ -2,6 +2,18 @@ import { ROUTES } from '../../constants/routes.js';
 
 export const ADMIN_MENU = [
   {
+    route: ROUTES.team,
+    title: 'Team',
+    subtitle: 'Invite people and set what they can see',
+    icon: 'people-outline',
+  },
+  {
+    route: ROUTES.groups,
+    title: 'Groups',
+    subtitle: 'Teams, divisions and clients',
+    icon: 'albums-outline',
+  },
+  {
     route: ROUTES.checklists,
     title: 'Checklists',
     subtitle: 'Browse the library or upload your own',
@@ -12,5 +24,23 @@ export const ADMIN_MENU = [
     title: 'Scheduled reports',
     subtitle: 'Analytics by mail, weekly or monthly',
     icon: 'calendar-outline',
+  },
+  {
+    route: ROUTES.branding,
+    title: 'Branding',
+    subtitle: 'Your logo and cover letter',
+    icon: 'color-palette-outline',
+  },
+  {
+    route: ROUTES.integrations,
+    title: 'Integrations',
+    subtitle: 'Send reports to project platforms',
+    icon: 'git-network-outline',
+  },
+  {
+    route: ROUTES.company,
+    title: 'Company settings',
+    subtitle: 'Name and time zone',
+    icon: 'business-outline',
   },
 ];
