@@ -1,0 +1,168 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { openSettings } from 'expo-linking';
+import { AppState } from 'react-native';
+import { App } from '../App.js';
+import { anImageFile, cameraPermission, imageIn, takePictureAsync } from './support/images.js';
+import { expectText, fill, press } from './support/openApp.js';
+import { answer, draw, openInspection } from './support/walk.js';
+
+jest.mock('expo-image-picker');
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+jest.mock('expo-file-system', () => jest.requireActual('./support/images.js'));
+jest.mock(
+  'expo-image-manipulator',
+  () => jest.requireActual('./support/images.js').imageManipulator,
+);
+jest.mock('expo-camera', () => {
+  const { CameraView, cameraPermission: ask } = jest.requireActual('./support/images.js');
+  const { createPermissionHook } = jest.requireActual('expo');
+  return {
+    CameraView,
+    useCameraPermissions: createPermissionHook({ getMethod: ask, requestMethod: ask }),
+  };
+});
+
+const never = () => new Promise(() => {});
+const picked = (...uris) => ({ canceled: false, assets: uris.map((uri) => ({ uri })) });
+const keptImages = ({ files }) => [...files.stored.values()].map(imageIn);
+
+async function openEditor(standIns) {
+  const opened = await openInspection(standIns);
+  await answer(opened.items[0], 'Deficient');
+  await fill({ Notes: 'Rail missing' });
+  return opened;
+}
+
+async function pick(...uris) {
+  launchImageLibraryAsync.mockResolvedValueOnce(picked(...uris));
+  await press('Gallery');
+}
+
+test('two picks that are both named image.jpg are two photos, of at most 2048 px', async () => {
+  const { services, expectStored } = await openEditor();
+
+  await pick(anImageFile('image.jpg'), anImageFile('image.jpg', { width: 600, height: 800 }));
+
+  const uploaded = { remoteKey: expect.any(String) };
+  const { photos } = await expectStored({ photos: [uploaded, uploaded] });
+  expect(keptImages(services)).toMatchObject([
+    { width: 2048, height: 1536 },
+    { width: 600, height: 800 },
+  ]);
+  const hashes = await Promise.all([...services.files.stored.values()].map(services.sha256));
+  expect(new Set(photos.map(({ sha256 }) => sha256))).toEqual(new Set(hashes));
+});
+
+test('HEIC named .jpg is converted, and what cannot be decoded is refused', async () => {
+  const { services, expectStored } = await openEditor();
+
+  await pick(anImageFile('a.jpg', { format: 'unknown' }), anImageFile('b.jpg', { format: 'heic' }));
+
+  await expectStored({ photos: [{ remoteKey: expect.any(String) }] });
+  expect(keptImages(services)).toMatchObject([{ format: 'jpeg' }]);
+  expect(screen.getAllByText(/That image couldn't be read/)[0]).toBeOnTheScreen();
+});
+
+test('of three photos taken and two removed, one is uploaded and counted', async () => {
+  const { server, services, expectStored } = await openEditor();
+  services.network.setConnected(false);
+
+  await press('Camera');
+  for (const count of ['1 photo', '2 photos', '3 photos']) {
+    await press('Take photo');
+    await expectText(count);
+  }
+  for (const count of ['2 photos', '1 photo']) {
+    await press('Photo 1');
+    await press('Remove photo');
+    await press('Remove');
+    await expectText(count);
+  }
+  services.network.setConnected(true);
+
+  await expectStored({
+    inspection: { photoCount: 1 },
+    photos: [{ remoteKey: expect.any(String) }],
+  });
+  expect(server.requests.filter(({ path }) => path === '/media')).toHaveLength(1);
+});
+
+test('after a capture that never returns, the camera works again and the note is there', async () => {
+  const log = jest.fn();
+  await openEditor({ log });
+  await press('Camera');
+  const shutter = await screen.findByRole('button', { name: 'Take photo', disabled: false });
+
+  takePictureAsync.mockImplementationOnce(never);
+  const timers = jest.spyOn(globalThis, 'setTimeout');
+  fireEvent.press(shutter);
+  const [giveUp] = timers.mock.calls.find(([, delay]) => delay === 10_000);
+  timers.mockRestore();
+  giveUp();
+  await expectText("The camera didn't take that photo. Try again.");
+  expect(log).toHaveBeenCalledTimes(1);
+
+  await press('Take photo');
+  await expectText('1 photo');
+  await press('Done');
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Rail missing');
+});
+
+test('when the app is ended behind the picker, the note and the pick both survive', async () => {
+  const { services, expectStored } = await openEditor();
+  launchImageLibraryAsync.mockClear().mockImplementationOnce(never);
+  await press('Gallery');
+  await waitFor(() => expect(launchImageLibraryAsync).toHaveBeenCalled());
+
+  screen.unmount();
+  getPendingResultAsync.mockResolvedValueOnce(picked(anImageFile('image.jpg')));
+  render(<App services={services} />);
+
+  await expectStored({
+    observations: [{ notes: 'Rail missing' }],
+    photos: [{ remoteKey: expect.any(String) }],
+  });
+});
+
+test('a denied camera leads to Settings, and opens once it has been allowed there', async () => {
+  await openEditor();
+  cameraPermission.mockResolvedValueOnce({ granted: false });
+  AppState.addEventListener.mockClear();
+
+  await press('Camera');
+  await expectText('Camera access is off');
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+
+  for (const [, onChange] of AppState.addEventListener.mock.calls) onChange('active');
+  await press('Take photo');
+  await expectText('1 photo');
+});
+
+test('a caption and marks are saved beside a photo, whose bytes stay as they were', async () => {
+  const { expectStored } = await openEditor();
+  await pick(anImageFile('image.jpg'));
+  const { photos } = await expectStored({ photos: [{ marks: '' }] });
+  const size = { width: 400, height: 300 };
+
+  await press('Photo 1');
+  await fill({ Caption: 'East edge' });
+  await press('Mark up');
+  await expectText('Done marking');
+  fireEvent(screen.getByLabelText('East edge'), 'load', { nativeEvent: { source: size } });
+  await draw('Drawing area', size, [
+    [40, 30],
+    [200, 150],
+  ]);
+  await draw('Drawing area', size, [
+    [0, 0],
+    [500, 300],
+  ]);
+  await expectStored({ photos: [{ marks: 'M100 100L500 500M0 0L1000 1000' }] });
+  await press('Undo');
+
+  await expectStored({
+    photos: [{ sha256: photos[0].sha256, caption: 'East edge', marks: 'M100 100L500 500' }],
+  });
+});
