@@ -72,6 +72,15 @@ export const titleSchema = z.object({
   title: required(line(BOUNDS.noteLength), 'Say what needs to be done'),
 });
 
+export const dueDateSchema = z.object({ dueDate: calendarDate() });
+
+export const dueRangeSchema = z
+  .object({ dueFrom: orEmpty(calendarDate()), dueTo: orEmpty(calendarDate()) })
+  .refine(({ dueFrom, dueTo }) => !dueFrom || !dueTo || dueFrom <= dueTo, {
+    path: ['dueTo'],
+    error: 'Choose a date on or after the first one',
+  });
+
 export const partySchema = z.object({
   responsibleParty: correctiveActionSchema.shape.responsibleParty,
   responsibleEmail: correctiveActionSchema.shape.responsibleEmail,

@@ -24,7 +24,10 @@ export const ROUTES = {
   report: 'Report',
 
   action: 'Action',
-  actionEditor: 'ActionEditor',
+  actionCamera: 'ActionCamera',
+  actionPhoto: 'ActionPhoto',
+  followUp: 'FollowUp',
+  earlierActions: 'EarlierActions',
 
   team: 'Team',
   groups: 'Groups',

@@ -8,15 +8,15 @@ import { useWorkspace } from './useWorkspace.js';
 // Android may end the app behind the picker, so whom the photos are for is written down first.
 const PICKING_FOR = 'pickingPhotosFor';
 
-/** Adds photos from the gallery to an observation. */
-export function useGallery(observationId) {
+/** Adds photos from the gallery to an observation or an action. */
+export function useGallery(ownerId) {
   const { db } = useWorkspace();
   const { addPhotos, error } = useAddPhotos();
   const remember = (id) => db.write((sql) => writeValue(sql, PICKING_FOR, id));
 
   async function pick() {
-    await remember(observationId);
-    addPhotos(observationId, await pickImages().finally(() => remember(null)));
+    await remember(ownerId);
+    addPhotos(ownerId, await pickImages().finally(() => remember(null)));
   }
 
   return { pick: () => pick().catch(showErrorToast), error };
@@ -29,10 +29,10 @@ export function useInterruptedPick() {
 
   const complete = useEffectEvent(async () => {
     const uris = await takeInterruptedPick();
-    const observationId = uris.length > 0 && (await db.read((sql) => readValue(sql, PICKING_FOR)));
-    if (!observationId) return;
-    showToast('Adding the photos you picked to their observation');
-    addPhotos(observationId, uris);
+    const ownerId = uris.length > 0 && (await db.read((sql) => readValue(sql, PICKING_FOR)));
+    if (!ownerId) return;
+    showToast('Adding the photos you picked');
+    addPhotos(ownerId, uris);
   });
 
   useEffect(() => {

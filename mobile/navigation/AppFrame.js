@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { FixNotices } from '../components/actions/FixNotices.js';
 import { InterruptedPick } from '../components/photo/InterruptedPick.js';
 import { Paywall } from '../components/plan/Paywall.js';
 import { ROUTES } from '../constants/routes.js';
@@ -15,6 +16,7 @@ export function AppFrame({ state, navigation, children }) {
       <View style={layout.fill}>{children}</View>
       {isSignedIn && <Paywall />}
       {isSignedIn && <InterruptedPick />}
+      {isSignedIn && <FixNotices navigation={navigation} />}
     </View>
   );
 }

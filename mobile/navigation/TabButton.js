@@ -24,6 +24,7 @@ export function TabButton({ tab, selected, inSideBar, onPress }) {
       >
         {tab.title}
       </Text>
+      {tab.Badge && <tab.Badge style={inSideBar ? styles.badgeAtEnd : styles.badgeOnIcon} />}
     </Touchable>
   );
 }
@@ -38,6 +39,8 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,
   },
+  badgeOnIcon: { position: 'absolute', top: SPACE.xs, left: '50%', marginLeft: 6 },
+  badgeAtEnd: { marginLeft: 'auto' },
   tinted: { backgroundColor: colors.primaryTint },
   bold: { fontWeight: '600' },
 }));

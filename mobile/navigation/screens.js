@@ -1,6 +1,7 @@
 import { ROUTES } from '../constants/routes.js';
 import { NotFoundScreen } from '../screens/NotFoundScreen.js';
 import { ACCOUNT_SCREENS } from './accountScreens.js';
+import { ACTION_SCREENS } from './actionScreens.js';
 import { ADMIN_SCREENS } from './adminScreens.js';
 import { CHECKLIST_SCREENS } from './checklistScreens.js';
 import { PLAN_SCREENS } from './planScreens.js';
@@ -24,6 +25,7 @@ export const SCREENS = [
   ...SETUP_SCREENS,
   ...WALK_SCREENS,
   ...REPORT_SCREENS,
+  ...ACTION_SCREENS,
   ...ACCOUNT_SCREENS,
   ...PLAN_SCREENS,
   ...SYNC_SCREENS,

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useInspectionList } from '../../hooks/useInspectionList.js';
-import { useWorkspace } from '../../hooks/useWorkspace.js';
+import { usePullToSync } from '../../hooks/usePullToSync.js';
 import { ErrorState } from '../ui/ErrorState.js';
 import { List } from '../ui/List.js';
 import { LoadingState } from '../ui/LoadingState.js';
@@ -31,22 +31,15 @@ function ListEnd({ list, ...narrowing }) {
 
 /** `header` scrolls away with the list. */
 export function InspectionList({ filter, search, header }) {
-  const { sync } = useWorkspace();
   const archived = filter === ARCHIVED;
   const list = useInspectionList({ status: archived ? undefined : filter, search, archived });
   const [menuFor, setMenuFor] = useState(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refresh = usePullToSync();
 
   const renderItem = useCallback(
     ({ item }) => <InspectionCard inspection={item} onMenu={setMenuFor} />,
     [],
   );
-
-  async function refresh() {
-    setIsRefreshing(true);
-    await sync.now();
-    setIsRefreshing(false);
-  }
 
   return (
     <>
@@ -55,8 +48,7 @@ export function InspectionList({ filter, search, header }) {
         data={list.data}
         renderItem={renderItem}
         onEndReached={list.loadMore}
-        onRefresh={refresh}
-        refreshing={isRefreshing}
+        {...refresh}
         ListHeaderComponent={header}
         ListFooterComponent={<ListEnd list={list} filter={filter} search={search} />}
       />

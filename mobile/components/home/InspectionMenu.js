@@ -38,6 +38,12 @@ export function InspectionMenu({ inspection, onClose }) {
 
   const items = [
     !isOpen && { title: 'Report', icon: 'document-text-outline', onPress: open(ROUTES.report) },
+    (!isOpen || inspection.actionCount > 0) && {
+      title: 'Follow-up',
+      subtitle: 'Actions, fix links and the close-out report',
+      icon: 'construct-outline',
+      onPress: open(ROUTES.followUp),
+    },
     {
       title: 'Inspect again',
       subtitle: 'The same site and checklist, with no answers',

@@ -5,6 +5,7 @@ import { useGate } from '../../hooks/useGate.js';
 import { useObservationDraft } from '../../hooks/useObservationDraft.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { confirm } from '../../services/confirm.js';
+import { FindingAction } from '../actions/FindingAction.js';
 import { Field } from '../form/Field.js';
 import { PhotoTiles } from '../photo/PhotoTiles.js';
 import { SourceTile } from '../photo/SourceTile.js';
@@ -71,6 +72,11 @@ export function ObservationEditor({ observationId, onBack, ...frame }) {
         <FreeLeft counter="photos" used={content.photos.length} />
       </Field>
       <ObservationFields values={draft.values} onChange={draft.change} />
+      <FindingAction
+        inspection={content.inspection}
+        finding={{ ...finding, observation: draft.values }}
+        onceSaved={onceSaved}
+      />
     </ObservationFrame>
   );
 }

@@ -1,3 +1,4 @@
+import { FindingAction } from '../actions/FindingAction.js';
 import { Field } from '../form/Field.js';
 import { PhotoTiles } from '../photo/PhotoTiles.js';
 import { Button } from '../ui/Button.js';
@@ -38,6 +39,7 @@ export function ObservationRecord({ observationId, ...frame }) {
           ))}
         </Stack>
       </Card>
+      <FindingAction inspection={frame.content.inspection} finding={frame.finding} />
     </ObservationFrame>
   );
 }

@@ -8,19 +8,19 @@ import { MarkedPhoto } from './MarkedPhoto.js';
 /** Four of these fit across a phone. */
 export const TILE_SIZE = 83;
 
-/** The middle of a photo, as a square. With no `photo` it stands for one that is on its way. */
-export function Thumbnail({ photo, size = TILE_SIZE }) {
+/** The middle of a photo, square by default. With no `photo` it stands for one that is on its way. */
+export function Thumbnail({ photo, size = TILE_SIZE, width = size, height = size }) {
   const styles = useStyles();
   const colors = useTheme();
   const { data: uri, error } = usePhotoUri(photo?.sha256 ?? null, { small: true });
 
-  function covering({ width, height }) {
-    const scale = size / Math.min(width, height);
-    return { width: width * scale, height: height * scale };
+  function covering(natural) {
+    const scale = Math.max(width / natural.width, height / natural.height);
+    return { width: natural.width * scale, height: natural.height * scale };
   }
 
   return (
-    <View style={[styles.frame, { width: size, height: size }]}>
+    <View style={[styles.frame, { width, height }]}>
       {uri && <MarkedPhoto uri={uri} marks={photo.marks} markWidth={1.5} sizeFor={covering} />}
       {!uri && error && <Icon name="cloud-offline-outline" />}
       {!uri && !error && <ActivityIndicator aria-label="Loading photo" color={colors.muted} />}

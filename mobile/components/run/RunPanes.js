@@ -8,6 +8,7 @@ import { useRun } from '../../hooks/useRun.js';
 import { layout, useIsWide } from '../../styles/layout.js';
 import { SPACE } from '../../styles/scales.js';
 import { themedStyles } from '../../styles/theme.js';
+import { EarlierActionsBar } from '../actions/EarlierActionsBar.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { SearchField } from '../ui/SearchField.js';
 import { ChecklistList } from './ChecklistList.js';
@@ -47,6 +48,7 @@ export function RunPanes({ content, summary }) {
         <View style={[layout.fill, layout.readable]}>
           <View style={styles.bar}>
             <StandingNotice content={content} status={summary.status} style={styles.notice} />
+            {!run.isReadOnly && <EarlierActionsBar inspection={content.inspection} />}
             {!isWide && <RunToolbar {...outline} />}
             {isWide && place.section && <SectionHeading section={place.section} />}
           </View>

@@ -1,4 +1,5 @@
 import { profileSchema, ROLES } from '@toeboard/core/accounts/schemas.js';
+import { RemindersCard } from '../../components/actions/RemindersCard.js';
 import { OwnNameField } from '../../components/auth/OwnNameField.js';
 import { FormError } from '../../components/form/FormError.js';
 import { Sheet } from '../../components/modal/Sheet.js';
@@ -60,6 +61,7 @@ export function ProfileScreen() {
         <ValueRow label="Name" value={company.name} />
         <ValueRow label="Time zone" value={company.timeZone.replaceAll('_', ' ')} />
       </Card>
+      <RemindersCard />
       <MenuCard rows={SECURITY_MENU} />
       {editor.visible && <NameSheet name={user.name} onClose={editor.close} />}
     </Screen>

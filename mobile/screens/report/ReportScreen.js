@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { listFindings } from '@toeboard/core/inspections/findings.js';
 import { useRef, useState } from 'react';
+import { FollowUpRow } from '../../components/actions/FollowUpRow.js';
 import { FreeLeft } from '../../components/plan/FreeLeft.js';
 import { CourtesyCopy } from '../../components/report/CourtesyCopy.js';
 import { History } from '../../components/report/History.js';
@@ -107,6 +108,7 @@ function Report({ view, isPreviewing }) {
       <OutcomeCard summary={summary} findings={listFindings(content, checklist.items)} />
       {isComposing && <SendFields control={control} />}
       {isComposing && <CourtesyCopy inspection={inspection} sending={sending} />}
+      <FollowUpRow content={content} />
       <History inspectionId={inspection.id} isSubmitted={isSubmitted} />
       {isSubmitted && !isComposing && (
         <Button variant="secondary" icon="mail-outline" title="Send again" onPress={sendAgain} />
