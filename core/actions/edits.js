@@ -115,8 +115,9 @@ export const startAction = (action, editor) =>
 export const addComment = (action, comment, editor) =>
   eventsOf(action, [{ kind: 'comment', ...parseInput(commentSchema, comment) }], editor);
 
-export const addPhoto = (action, { sha256 }, editor) =>
-  eventsOf(action, [{ kind: 'photo', sha256 }], editor);
+/** @param {{ sha256: string, id?: string }} photo */
+export const addPhoto = (action, photo, editor) =>
+  eventsOf(action, [{ kind: 'photo', ...photo }], editor);
 
 export const verifyFix = (action, { note = VERIFIED, sha256s }, editor) =>
   closeAction(action, { note, sha256s }, editor);

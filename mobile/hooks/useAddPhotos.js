@@ -30,13 +30,13 @@ export function useAddPhotos() {
       const owner = (await db.read((sql) => findRows(sql, [ownerId]))).get(ownerId)?.record;
       // A close-out photo is an entry in its action's history, and no plan limits those.
       if (owner?.type === 'correctiveAction') {
-        await actionEdits.addPhoto(owner, { sha256: await storeImage(uri) });
+        await actionEdits.addPhoto(owner, { id, sha256: await storeImage(uri) });
         return;
       }
       // Closing the paywall gives up the rest of a pick too.
       batch.isGivenUp ||= !(await admitInto('photos', ownerId));
       if (batch.isGivenUp) return;
-      await save({ type: 'photo', id, ownerId, sha256: await storeImage(uri) });
+      await save({ type: 'photo', id, observationId: ownerId, sha256: await storeImage(uri) });
     },
     onError(failure) {
       setError(failure);
@@ -47,13 +47,13 @@ export function useAddPhotos() {
   function addPhotos(ownerId, uris) {
     setError(null);
     const batch = { isGivenUp: false };
-    for (const uri of uris) mutate({ id: newId(), observationId: ownerId, uri, batch });
+    for (const uri of uris) mutate({ id: newId(), ownerId, uri, batch });
   }
 
   return { addPhotos, error };
 }
 
-/** How many of an observation's or an action's photos are still being resized, and not yet among `photos`. */
+/** How many of an owner's photos are still being resized, and not yet among `photos`. */
 export function useArrivingPhotoCount(ownerId, photos) {
   const arriving = useMutationState({
     filters: { mutationKey, status: 'pending' },

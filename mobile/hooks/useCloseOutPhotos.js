@@ -4,7 +4,7 @@ import { useArrivingPhotoCount } from './useAddPhotos.js';
 import { useGallery } from './useGallery.js';
 
 /** The ways to add a photo of an action's fix, each with its `title`, `icon` and `onPress`. */
-export function useCloseOutPhotos(actionId) {
+export function useCloseOutPhotos({ id: actionId, events }) {
   const navigation = useNavigation();
   const gallery = useGallery(actionId);
   const openCamera = () => navigation.navigate(ROUTES.actionCamera, { actionId });
@@ -14,7 +14,7 @@ export function useCloseOutPhotos(actionId) {
       { title: 'Camera', icon: 'camera-outline', onPress: openCamera },
       { title: 'Gallery', icon: 'images-outline', onPress: gallery.pick },
     ],
-    arrivingCount: useArrivingPhotoCount(actionId),
+    arrivingCount: useArrivingPhotoCount(actionId, events),
     error: gallery.error,
   };
 }

@@ -6,7 +6,7 @@ import { ActionPhoto } from './ActionPhoto.js';
 
 /** The photos of an action's fix, and then those still being stored. */
 export function CloseOutTiles({ action: { id: actionId, events }, size }) {
-  const arrivingCount = useArrivingPhotoCount(actionId);
+  const arrivingCount = useArrivingPhotoCount(actionId, events);
   return (
     <>
       {fixPhotosOf(events).map((sha256, index) => (

@@ -70,7 +70,7 @@ function Blank({ icon = 'image-outline', label = 'No photo', onPress }) {
 export function FoundAndFixed({ action: { id, photos, events } }) {
   const styles = useStyles();
   const menu = useDisclosure();
-  const { sources, arrivingCount, error } = useCloseOutPhotos(id);
+  const { sources, arrivingCount, error } = useCloseOutPhotos({ id, events });
   const fixed = fixPhotosOf(events).map((sha256) => ({ sha256 }));
   const adding = { icon: 'camera', label: 'Add close-out photo', onPress: menu.open };
 

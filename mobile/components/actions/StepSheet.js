@@ -13,7 +13,7 @@ import { CloseOutTiles } from './CloseOutTiles.js';
 import { ACTION_STEPS } from './actionSteps.js';
 
 function CloseOutPhotos({ action }) {
-  const { sources, error } = useCloseOutPhotos(action.id);
+  const { sources, error } = useCloseOutPhotos(action);
   return (
     <Field label="Close-out photos" error={error?.message}>
       <Row wrap>
