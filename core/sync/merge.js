@@ -32,6 +32,12 @@ function isReplay(incoming, [, sentAt, storedAt], now) {
   return !sawTheReply && incoming.updatedAt <= (clockWasSetBack ? storedAt : sentAt);
 }
 
+/** Whether a replayed edit was beaten by the version that still stands: its sender may not know. */
+const lostTo = (stored, edit, [deviceId, , storedAt]) =>
+  stored.updatedAt === storedAt &&
+  ![deviceId, null].includes(stored.deviceId) &&
+  !haveSameContent(stored, edit);
+
 /** The stored record with the edit laid over it, so a tombstone keeps what it hides. */
 function applyEdit(stored, incoming, { deviceId, userId, now }) {
   const updatedAt = earlier(incoming.updatedAt, now);
@@ -57,7 +63,7 @@ function reconcile(winner, loser) {
  * @param {{ deviceId: string, userId: string, now: string }} push
  * @returns {{ record: StoredRecord, loser?: StoredRecord }} `record` is what stands afterwards:
  *   `stored` itself after a replay, and the same version with a new receipt after an edit that
- *   lost or changed nothing. `loser` is there after a conflict.
+ *   lost or changed nothing. `loser` is there after a conflict, and after a loser's replay.
  */
 export function mergeRecord(stored, incoming, push) {
   const edit = applyEdit(stored, incoming, push);
@@ -73,7 +79,9 @@ export function mergeRecord(stored, incoming, push) {
 
   const receipt = stored.receipts.find(isOwn);
   const sawStored = incoming.baseUpdatedAt === stored.updatedAt;
-  if (!sawStored && receipt && isReplay(incoming, receipt, push.now)) return { record: stored };
+  if (!sawStored && receipt && isReplay(incoming, receipt, push.now)) {
+    return lostTo(stored, edit, receipt) ? { record: stored, loser: edit } : { record: stored };
+  }
   if (haveSameContent(stored, edit)) return { record: stand(stored) };
   if (sawStored || stored.deviceId === push.deviceId) return { record: stand(edit) };
 

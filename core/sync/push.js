@@ -86,7 +86,8 @@ class Push {
     const { user, deviceId, now } = this.author;
     const merged = mergeRecord(stored, incoming, { deviceId, userId: user.id, now });
     const isNewVersion = merged.record.updatedAt !== stored?.updatedAt;
-    if (isNewVersion || merged.loser) {
+    const wrote = merged.record !== stored;
+    if (isNewVersion || (wrote && merged.loser)) {
       const { sent } = this;
       checkEdit({ change, stored, record: incoming, standing: merged.record, sent, people });
     }
@@ -95,7 +96,7 @@ class Push {
     else change.keep(merged.record);
     this.#house(incoming, change);
     const conflict = merged.loser && conflictCopyOf(change, incoming, merged);
-    return { change, conflict, wrote: merged.record !== stored };
+    return { change, conflict, wrote };
   }
 
   /** @param {import('./wire.js').PushEntry} entry */

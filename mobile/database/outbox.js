@@ -1,5 +1,5 @@
 import { RECORD_TYPES } from '@toeboard/core/records/types.js';
-import { each, ROW_COLUMNS, toRow } from './records.js';
+import { each, ROW_COLUMNS, toRow, withDescendants } from './records.js';
 
 /** The few records that are unsent or carry a refusal, found without reading the rest. */
 export const UNSETTLED = `records INDEXED BY records_unsettled
@@ -28,15 +28,18 @@ export const listUnsettled = (sql, inspectionIds) =>
 /**
  * Parents first, and an action's history right behind it. Among one type, deletions go first,
  * since they make room under a limit.
+ * @param {string[]} [skippedIds] Left out, with all that is under them.
  */
-export const listWaiting = (sql, limit, inspectionId) =>
+export const listWaiting = (sql, limit, skippedIds = []) =>
   listUnsettledWhere(
     sql,
-    `${IS_WAITING} AND ($inspectionId IS NULL OR inspection_id = $inspectionId)
+    `${IS_WAITING} AND id NOT IN (
+       ${withDescendants('skipped', 'SELECT value FROM json_each($skippedIds)')}
+       SELECT id FROM skipped)
      ORDER BY CASE type WHEN 'correctiveAction' THEN id WHEN 'actionEvent' THEN parent_id END,
        instr($types, json_quote(type)), live, rowid
      LIMIT $limit`,
-    { types: Object.keys(RECORD_TYPES), limit, inspectionId },
+    { types: Object.keys(RECORD_TYPES), limit, skippedIds },
   );
 
 export const listRefused = (sql) => listUnsettledWhere(sql, `${IS_REFUSED} ORDER BY rowid`);

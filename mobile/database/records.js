@@ -58,7 +58,7 @@ export async function listRecordsOf(sql, inspectionId) {
 }
 
 // CROSS JOIN fixes the order of a join: from the few rows in hand to the many in the table.
-const withDescendants = (name, roots) => `
+export const withDescendants = (name, roots) => `
   WITH RECURSIVE ${name} (id) AS (
     ${roots}
     UNION

@@ -5,6 +5,12 @@ import { groupBy, takeWhile } from 'es-toolkit';
 
 // Well under the server's bound, so that a batch gets through a weak signal before it times out.
 const BATCH_BYTES = BOUNDS.pushBytes / 8;
+const BULKY_BYTES = 20_000;
+
+const bytesIn = (records) => new TextEncoder().encode(JSON.stringify(records)).length;
+
+/** Whether one bar of signal needs more than the usual time to carry these. */
+export const isBulky = (records) => bytesIn(records) > BULKY_BYTES;
 
 const wasReopenedThenDeleted = ({ record, serverRecord }) =>
   record.type === 'inspection' &&
@@ -28,15 +34,14 @@ const inseparable = (rows) =>
   Object.values(groupBy(rows, ({ record }) => record.actionId ?? record.id));
 
 /** As many of the first rows as fit in one push, and always at least one. */
-export function firstBatchOf(rows) {
-  const encoder = new TextEncoder();
+export function firstBatchOf(rows, mostRecords) {
   let count = 0;
   let bytes = 0;
   const fitting = takeWhile(rows, (row) => {
     const records = wireRecordsOf(row);
     count += records.length;
-    bytes += encoder.encode(JSON.stringify(records)).length;
-    return row === rows[0] || (count <= BOUNDS.pushRecords && bytes <= BATCH_BYTES);
+    bytes += bytesIn(records);
+    return row === rows[0] || (count <= mostRecords && bytes <= BATCH_BYTES);
   });
   return cutAfter(fitting.length, rows);
 }

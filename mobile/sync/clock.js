@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { readValue, writeValue } from '../database/values.js';
 
-// A smaller difference is as likely the reply's time on the way as an error of the clock.
+// A smaller error is not worth a correction.
 const TOLERANCE_MS = 2000;
 
 /** The device's clock, corrected by the server's. The correction outlasts a restart. */
@@ -13,11 +13,21 @@ export async function openClock(db, deviceNow) {
     offset,
     now: () => new Date(deviceNow() + offset.getState()),
 
-    async correct(serverTime) {
-      const measured = Date.parse(serverTime) - deviceNow();
-      if (Math.abs(measured - offset.getState()) < TOLERANCE_MS) return;
-      offset.setState(measured);
-      await db.write((sql) => writeValue(sql, 'clockOffset', measured));
+    /**
+     * Gives the reply to `ask`, whose `serverTime` was read at some moment between the question
+     * and the answer. So a slow reply is not mistaken for a wrong clock.
+     */
+    async correctBy(ask) {
+      const askedAt = deviceNow();
+      const reply = await ask();
+      const serverTime = Date.parse(reply.serverTime);
+      const [least, most] = [serverTime - deviceNow(), serverTime - askedAt];
+      const current = offset.getState();
+      if (current < least - TOLERANCE_MS || current > most + TOLERANCE_MS) {
+        offset.setState(least);
+        await db.write((sql) => writeValue(sql, 'clockOffset', least));
+      }
+      return reply;
     },
   };
 }

@@ -1,12 +1,13 @@
 import { BOUNDS } from '@toeboard/core/bounds.js';
 import { haveSameContent } from '@toeboard/core/records/content.js';
-import { attemptAsync } from 'es-toolkit';
+import { LONG_TIMEOUT_MS } from '../api/client.js';
 import { isRefusal, problemFrom } from '../api/errors.js';
 import { pushReply } from '../api/replies.js';
-import { outdateSummaries } from '../database/inspections.js';
-import { countUnsettled, listWaiting } from '../database/outbox.js';
+import { confirmInspections, outdateSummaries } from '../database/inspections.js';
+import { listWaiting } from '../database/outbox.js';
 import { findRows, inspectionIdsOf } from '../database/records.js';
-import { cutAfter, firstBatchOf, wireRecordsOf } from './batches.js';
+import { cutAfter, firstBatchOf, isBulky, wireRecordsOf } from './batches.js';
+import { createFaultFinder } from './faults.js';
 import { passRefusalsDown } from './refusals.js';
 import { failedRow, pulledRow, syncedRow } from './rows.js';
 import { putServerRows } from './serverVersions.js';
@@ -14,9 +15,13 @@ import { putServerRows } from './serverVersions.js';
 /** @returns {Promise<Map<string, object>>} The server's last result for each record. */
 export async function postRows({ api, clock, deviceId }, rows) {
   const records = rows.flatMap(wireRecordsOf);
-  const reply = pushReply(records.length);
-  const { results, serverTime } = await api.post('/sync', { deviceId, records }, { reply });
-  await clock.correct(serverTime);
+  const options = {
+    reply: pushReply(records.length),
+    ...(isBulky(records) && { timeout: LONG_TIMEOUT_MS }),
+  };
+  const { results } = await clock.correctBy(() =>
+    api.post('/sync', { deviceId, records }, options),
+  );
   return new Map(results.map((result) => [result.id, result]));
 }
 
@@ -58,41 +63,41 @@ async function storeResults(sql, batch, results) {
     });
   await putServerRows(sql, rows);
   await outdateSummaries(sql, inspectionIdsOf(rows));
+  // A fresh pull that is already under way will not bring an inspection as new as these.
+  const accepted = rows.filter(({ record }) => !results.get(record.id).error);
+  await confirmInspections(sql, inspectionIdsOf(accepted));
 }
 
-async function pushWaiting(context, inspectionId) {
+/** @returns {Promise<boolean>} Whether rows that were not sent may now be waiting. */
+async function pushBatch(context, batch) {
   const { db, events } = context;
+  const results = await resultsFor(context, batch);
+  await db.write((sql) => storeResults(sql, batch, results));
+
+  const outcomes = [...results.values()];
+  const { error } = outcomes.find((result) => result.error) ?? {};
+  if (error) events.emit('refusal', problemFrom(error));
+  // A deletion that did not stand uncovers the unsent work beneath it.
+  return results.size < batch.length || outcomes.some((result) => result.record);
+}
+
+/** Sends every waiting record. What the server refuses or fails on is set aside; the rest go on. */
+export async function push(context) {
+  const faults = createFaultFinder(() => postRows(context, []));
   let isBacklogLeft = true;
   while (isBacklogLeft) {
-    const waiting = await db.write(async (sql) => {
+    const waiting = await context.db.write(async (sql) => {
       await passRefusalsDown(sql);
-      return listWaiting(sql, BOUNDS.pushRecords + 1, inspectionId);
+      return listWaiting(sql, BOUNDS.pushRecords + 1, faults.skippedIds);
     });
-    if (waiting.length === 0) return;
+    if (waiting.length === 0) break;
 
-    const batch = firstBatchOf(waiting);
-    const results = await resultsFor(context, batch);
-    await db.write((sql) => storeResults(sql, batch, results));
-
-    const outcomes = [...results.values()];
-    const { error } = outcomes.find((result) => result.error) ?? {};
-    if (error) events.emit('refusal', problemFrom(error));
-    // A deletion that did not stand uncovers the unsent work beneath it.
-    isBacklogLeft = results.size < waiting.length || outcomes.some((result) => result.record);
-  }
-}
-
-/** Sends every waiting record. What the server refuses is set aside, and the rest go on. */
-export async function push(context) {
-  try {
-    await pushWaiting(context);
-  } catch (error) {
-    // A record that trips a fault in the server must not keep other inspections from their backup.
-    const inspections = await context.db.read(countUnsettled);
-    if (error.code !== 'internal' || inspections.length < 2) throw error;
-    for (const { inspectionId } of inspections) {
-      await attemptAsync(() => pushWaiting(context, inspectionId));
+    const batch = firstBatchOf(waiting, faults.batchSize);
+    try {
+      isBacklogLeft = (await pushBatch(context, batch)) || batch.length < waiting.length;
+    } catch (error) {
+      await faults.narrowDown(error, batch);
     }
-    throw error;
   }
+  if (faults.error) throw faults.error;
 }

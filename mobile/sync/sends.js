@@ -27,7 +27,7 @@ async function listReadySends(sql) {
 }
 
 /** The queue of reports to send. Each has its id from the start, so a retry never mails twice. */
-export function createSends({ api, db, clock, events, services }) {
+export function createSends({ api, db, clock, connection, events, services }) {
   /** By id, the outcome of each send that someone is waiting for. */
   const awaited = new Map();
 
@@ -75,7 +75,9 @@ export function createSends({ api, db, clock, events, services }) {
       awaited.set(request.id, { submission: null });
       try {
         await db.write((sql) => putSend(sql, inspectionId, request));
-        await sync();
+        // With no signal a try ends only at its timeout, and the sender should not wait for that.
+        if (connection.online.getState()) await sync();
+        else events.emit('retried');
         const { error, submission } = awaited.get(request.id);
         if (error) throw error;
         return submission;

@@ -1,3 +1,4 @@
+import { limitAsync } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { createApi } from '../api/client.js';
 import { callAuth, createCredentials } from '../api/credentials.js';
@@ -15,8 +16,9 @@ export async function openSession(device, db) {
   const state = createStore(() => ({ workspace: null, expired: null }));
   const remember = (session) => db.write((sql) => writeValue(sql, 'session', session));
   const recall = async () => (await db.read((sql) => readValue(sql, 'session'))) ?? {};
+  // Or a revocation could be sent with the token of the sign-in that overtook it.
+  const inTurn = limitAsync((work) => work(), 1);
   let credentials = null;
-  let revocation = null;
 
   /** How many changes the server does not have. */
   async function countUnsent() {
@@ -27,7 +29,7 @@ export async function openSession(device, db) {
   async function leave({ expired = null, isRevocationOwed = false }) {
     await remember({ isRevocationOwed });
     credentials.end();
-    await tokenStore.clear();
+    if (!isRevocationOwed) await tokenStore.clear();
     state.setState({ workspace: null, expired });
   }
 
@@ -44,30 +46,33 @@ export async function openSession(device, db) {
     return openWorkspace(device, userId, createApi(credentials.send));
   }
 
-  const enterThrough = (path) => async (body) => {
-    // Its reply clears the cookie, so it must not come after the one that sets the next.
-    await revocation;
-    const { user, accessToken, refreshToken } = await callAuth(line, path, body, grantReply);
-    await tokenStore.write(refreshToken);
-    const workspace = await workspaceFor(user.id, accessToken);
-    await remember({ userId: user.id });
-    state.setState({ workspace, expired: null });
-  };
-
-  async function revoke(refreshToken) {
-    try {
-      if (!refreshToken && !(await recall()).isRevocationOwed) return;
-      await callAuth(line, '/auth/signout', { refreshToken });
-      await remember({});
-    } catch (error) {
-      if (!isOutOfReach(error)) services.log(error);
-    }
+  /** After a sign-out the refresh token is kept only for this, until the server has been told. */
+  async function revokeIfOwed() {
+    if (!(await recall()).isRevocationOwed) return;
+    await callAuth(line, '/auth/signout', { refreshToken: await tokenStore.read() });
+    await tokenStore.clear();
+    await remember({});
   }
+
+  const tryToRevoke = () =>
+    inTurn(revokeIfOwed).catch((error) => {
+      if (!isOutOfReach(error)) services.log(error);
+    });
+
+  const enterThrough = (path) => (body) =>
+    inTurn(async () => {
+      await revokeIfOwed();
+      const { user, accessToken, refreshToken } = await callAuth(line, path, body, grantReply);
+      await tokenStore.write(refreshToken);
+      const workspace = await workspaceFor(user.id, accessToken);
+      await remember({ userId: user.id });
+      state.setState({ workspace, expired: null });
+    });
 
   const { userId } = await recall();
   if (userId) state.setState({ workspace: await workspaceFor(userId) });
-  // Only the server can remove a browser's cookie, so a sign-out made offline is finished now.
-  else revocation = revoke();
+  else tryToRevoke();
+  connection.online.subscribe((isOnline) => isOnline && tryToRevoke());
 
   return {
     state,
@@ -78,9 +83,8 @@ export async function openSession(device, db) {
     resetPassword: enterThrough('/auth/reset'),
 
     async signOut() {
-      const refreshToken = await tokenStore.read();
-      await leave({ isRevocationOwed: tokenStore.usesCookie });
-      await (revocation = revoke(refreshToken));
+      await leave({ isRevocationOwed: true });
+      await tryToRevoke();
     },
   };
 }

@@ -1,7 +1,8 @@
 import { attemptAsync } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
+import { isOutOfReach } from '../api/errors.js';
 import { oneAtATime } from './oneAtATime.js';
-import { pull } from './pull.js';
+import { pullPage } from './pull.js';
 import { push } from './push.js';
 
 /** Like `Promise.all`, but it leaves nothing running when one fails. */
@@ -15,29 +16,47 @@ export function createSync(context, { account, checklists, conflicts, photos, se
   const { connection, events, services } = context;
   const state = createStore(() => ({ passCount: 0, error: null }));
 
+  /**
+   * A step that fails holds up no later one, unless the server is out of reach.
+   * @returns {Promise<Error | null>} The first thing that went wrong.
+   */
+  async function tryEach(steps) {
+    let firstError = null;
+    for (const step of steps) {
+      const [error] = await attemptAsync(step);
+      firstError ??= error;
+      if (error && !connection.online.getState()) break;
+    }
+    return firstError;
+  }
+
+  // Page by page, so that new work never waits for the end of a long pull.
   const exchangeRecords = oneAtATime(async () => {
-    await push(context);
-    await conflicts.sendDismissals();
-    await pull(context);
+    let setback = null;
+    do {
+      setback ??= await tryEach([() => push(context), conflicts.sendDismissals]);
+      if (isOutOfReach(setback)) break;
+    } while (await pullPage(context));
+    if (setback) throw setback;
   });
 
   async function sendReports() {
     if (await sends.sendReady()) await together(exchangeRecords(), account.refresh());
   }
 
-  /** A step that fails holds up no later one, unless the server is out of reach. */
+  /** Errors with a code are expected, and shown to the user. */
+  const loggingSurprises = (step) => () =>
+    step().catch((error) => {
+      if (!error.code) services.log(error);
+      throw error;
+    });
+
   async function runPass(steps) {
     state.setState(({ passCount }) => ({ passCount: passCount + 1 }));
-    let firstError = null;
-    for (const step of steps) {
-      const [error] = await attemptAsync(step);
-      firstError ??= error;
-      if (error && !error.code) services.log(error);
-      if (error && !connection.online.getState()) break;
-    }
-    state.setState(({ passCount }) => ({ passCount: passCount - 1, error: firstError }));
-    events.emit('passEnded', firstError);
-    return firstError;
+    const error = await tryEach(steps.map(loggingSurprises));
+    state.setState(({ passCount }) => ({ passCount: passCount - 1, error }));
+    events.emit('passEnded', error);
+    return error;
   }
 
   return {

@@ -4,8 +4,10 @@ import {
   anInspection,
   anObservation,
   aPhoto,
+  aSignature,
   deleted,
 } from '@toeboard/core/test/support/records.js';
+import { Path } from 'react-native-svg';
 import { createDeviceStandIns } from '../../test/support/deviceStandIns.js';
 import { createMemoryServer } from '../../test/support/memoryServer.js';
 import { openDevice } from '../sync/device.js';
@@ -61,6 +63,20 @@ test('refused work can be read on the Sync screen, and is discarded only when as
   await press('Discard 1 change');
   await press('Discard');
   await expectText('Everything is backed up');
+});
+
+test('two signatures in conflict are both drawn for comparing', async () => {
+  const { server, inspection } = aStartedInspection();
+  const signature = aSignature([inspection]);
+  const stored = await afterEarlierWork(server, ({ records }) => records.save([signature]));
+  server.seed([{ ...signature, svgPath: 'M9 9L99 99', updatedAt: new Date().toISOString() }]);
+  await openApp({ server, ...stored });
+
+  await press('Sync: 1 conflict to review');
+  await press('Compare');
+  const drawings = await screen.findAllByRole('img', { name: 'Signature' });
+  const paths = drawings.map((drawing) => drawing.findByType(Path).props.d);
+  expect(paths).toEqual(['M9 9L99 99', signature.svgPath]);
 });
 
 test('a photo that has used its retries shows the Retry badge, which uploads it', async () => {

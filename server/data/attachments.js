@@ -26,6 +26,7 @@ export async function isShownTo(db, user, sha256) {
     .join('inspections', 'inspections.id', 'attachments.inspectionId')
     .modify(visibleTo(user))
     .where('attachments.live', true)
+    .whereNotNull('attachments.remoteKey')
     .first('attachments.id');
   return Boolean(attachment);
 }

@@ -18,10 +18,10 @@ export const linkUpload = (services, companyId, sha256) =>
     }
   });
 
-/** @param {{ sha256: string, uploadedBy: string | null }} file One of the user's own company. */
-export const canReadFile = async (db, user, { sha256, uploadedBy }) =>
+/** @param {{ sha256: string, uploaderIds: string[] }} file One of the user's own company. */
+export const canReadFile = async (db, user, { sha256, uploaderIds }) =>
   user.role === 'admin' ||
-  uploadedBy === user.id ||
+  uploaderIds.includes(user.id) ||
   (await isShownTo(db, user, sha256)) ||
   (await isReportFor(db, user, mediaKeyFor(user.companyId, sha256))) ||
   (await findCompany(db, user.companyId)).logoSha256 === sha256;

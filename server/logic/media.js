@@ -1,6 +1,6 @@
 import { mediaKeyFor } from '@toeboard/core/media.js';
 import { Problem } from '@toeboard/core/problems.js';
-import { findMedia, insertMedia } from '../data/media.js';
+import { addUploader, findMedia, insertMedia } from '../data/media.js';
 import { canReadFile, linkUpload } from './attachments.js';
 import { readImage } from './images.js';
 import { sha256Of } from './secrets.js';
@@ -26,13 +26,15 @@ export async function storeFile(services, companyId, bytes, contentType) {
 }
 
 /** Keeps an image and its small copy. The same bytes again cost nothing. */
-export async function uploadImage(services, { id: uploadedBy, companyId }, bytes) {
+export async function uploadImage(services, user, bytes) {
+  const { companyId } = user;
   const { remoteKey, sha256 } = identify(companyId, bytes);
-  if (!(await findMedia(services.db, companyId, sha256))) {
+  if (!(await findMedia(services.db, companyId, sha256))?.width) {
     const { smallCopy, ...image } = await readImage(bytes);
     await services.media.write(smallCopyOf(remoteKey), smallCopy);
-    await keep(services, { companyId, sha256, uploadedBy, ...image }, bytes);
+    await keep(services, { companyId, sha256, ...image }, bytes);
   }
+  await addUploader(services.db, user, sha256);
   await linkUpload(services, companyId, sha256);
   return { remoteKey, sha256 };
 }

@@ -1,7 +1,7 @@
 import { mediaKeyFor } from '@toeboard/core/media.js';
-import { listMedia } from '../data/media.js';
+import { listImages } from '../data/media.js';
 
-/** Gives each record that names a new file its `remoteKey`, if those bytes are already here. */
+/** Gives each record that names a new image its `remoteKey`, if those bytes are already here. */
 export async function fillRemoteKeys({ trx, company }, changes) {
   const named = changes.flatMap((change) =>
     change.edits
@@ -11,7 +11,7 @@ export async function fillRemoteKeys({ trx, company }, changes) {
   if (named.length === 0) return;
 
   const hashes = named.map(({ sha256 }) => sha256);
-  const uploaded = new Set((await listMedia(trx, company.id, hashes)).map(({ sha256 }) => sha256));
+  const uploaded = new Set((await listImages(trx, company.id, hashes)).map(({ sha256 }) => sha256));
   for (const { change, type, id, sha256 } of named) {
     const remoteKey = uploaded.has(sha256) ? mediaKeyFor(company.id, sha256) : null;
     change.amend({ type, id, remoteKey });

@@ -3,9 +3,12 @@ import fs from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { BOUNDS } from '@toeboard/core/bounds.js';
 import { mediaKeyFor } from '@toeboard/core/media.js';
+import { anObservation, aPhoto } from '@toeboard/core/test/support/records.js';
 import { range } from 'es-toolkit';
 import sharp from 'sharp';
+import { storeFile } from '../logic/media.js';
 import { aJpeg, sha256Of } from './support/images.js';
+import { aCompany, push } from './support/sync.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer({ settings: { LOG_LEVEL: 'silent' } });
@@ -34,6 +37,32 @@ test('the same photo sent five times at once is kept once, byte for byte, for it
   await admin.download(`/media/${key}`).expect('Content-Type', 'image/jpeg').expect(200, photo);
   await stranger.get(`/media/${key}`).expect(404);
   await admin.get(`/media/${encodeURIComponent(`${admin.company.id}_../../secret`)}`).expect(404);
+});
+
+test('each who uploads a photo can read it back before a record shows it, and no other', async () => {
+  const admin = await server.signUp();
+  const [other, ...uploaders] = await Promise.all(range(3).map(() => server.addInspector(admin)));
+  const photo = await aJpeg();
+  for (const uploader of uploaders) {
+    const { remoteKey } = await uploader.ok.upload('/media', photo);
+    await uploader.download(`/media/${remoteKey}`).expect(200, photo);
+    await other.get(`/media/${remoteKey}`).expect(404);
+  }
+});
+
+test('a stored report cannot stand as a photo, nor be read by naming it as one', async () => {
+  const { admin, newInspection } = await aCompany(server);
+  const inspector = await server.addInspector(admin);
+  const pdf = Buffer.from('%PDF-1.7');
+  const report = await storeFile(server.services, admin.company.id, pdf, 'application/pdf');
+  const inspection = newInspection();
+  const finding = anObservation(inspection);
+  await push(inspector, [inspection, finding, aPhoto(finding, { sha256: report.sha256 })]);
+
+  await inspector.upload('/media', pdf).expect(422);
+  await inspector.get(`/media/${report.remoteKey}`).expect(404);
+  const { records } = await inspector.ok.get(`/inspections/${inspection.id}`);
+  assert.equal(records.find(({ type }) => type === 'photo').remoteKey, null);
 });
 
 test('the small copy is upright and at most 800 pixels, however the camera was held', async () => {

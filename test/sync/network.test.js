@@ -94,17 +94,49 @@ test('a 5xx is not being offline: the work stays local and goes again by itself'
   await until(async () => (await phone.counts()).waitingCount === 0);
 });
 
-test('a record that makes the server fail holds up no other inspection', async () => {
-  const { phone, inspection, newInspection, onServer } = await aCrew(server);
-  const troublesome = newInspection();
+test('a record that makes the server fail holds up only those under it', async () => {
+  const { admin, phone, inspection, newInspection, onServer } = await aCrew(server);
+  const [troublesome, ...sound] = range(20).map(() => anObservation(inspection));
   phone.intercept(/POST \/sync/, (deliver, { data }) =>
     data.includes(troublesome.id) ? failWith500() : deliver(),
   );
-  await phone.save(troublesome, inspection);
+  await phone.save(inspection, troublesome, ...sound, anAction(troublesome));
+  await admin.ok.post('/sync', { deviceId: 'office', records: [newInspection()] });
 
   assert.equal((await phone.trySync()).code, 'internal');
-  assert.equal((await onServer(inspection)).inspection.id, inspection.id);
-  assert.deepEqual(await phone.counts(), { ...ALL_BACKED_UP, waitingCount: 1 });
+  assert.equal((await onServer(inspection)).records.length, sound.length);
+  assert.equal((await phone.list()).length, 2);
+  assert.deepEqual(await phone.counts(), { ...ALL_BACKED_UP, waitingCount: 2 });
+
+  phone.mend();
+  await phone.sync();
+  assert.deepEqual(await phone.counts(), ALL_BACKED_UP);
+});
+
+test('a server that fails on every push is not sent the backlog piece by piece', async () => {
+  const { phone, newInspection } = await aCrew(server);
+  await phone.save(...range(20).map(() => newInspection()));
+  phone.intercept(/POST \/sync/, failWith500);
+
+  assert.equal((await phone.trySync()).code, 'internal');
+  const batches = phone.sent(/POST \/sync/).map(({ data }) => JSON.parse(data).records.length);
+  assert.deepEqual(batches, [20, 0]);
+});
+
+test('a backlog gets through a link that needs a minute for it, and sets no clock back', async (t) => {
+  t.after(server.clock.reset);
+  const { phone, inspection } = await aCrew(server);
+  await phone.save(inspection, ...range(200).map(() => anObservation(inspection)));
+  server.clock.advance({ hours: 1 });
+  phone.intercept(/ \/sync/, (deliver, { timeout }) =>
+    timeout < 60_000
+      ? dropRequest()
+      : deliver().finally(() => server.clock.advance({ minutes: 1 })),
+  );
+
+  await phone.sync();
+  assert.deepEqual(await phone.counts(), ALL_BACKED_UP);
+  assert.equal(phone.device.clock.offset.getState(), 0);
 });
 
 test('a server that answers /health but times out on a push still gets its backoff', async (t) => {

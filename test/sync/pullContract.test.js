@@ -58,6 +58,7 @@ onBothServers((newCompany) => {
 
       const [replayed] = await pushes[0]();
       assert.equal(replayed.record.result, 'deficient');
+      assert.equal(replayed.status, order === 'after' ? 'conflict' : 'synced', 'as at first');
       await pushes[1]();
       const { conflicts, since } = await inspector.pull();
       assert.deepEqual(

@@ -49,8 +49,25 @@ test('more than a page of records from one transaction all arrive, despite a bre
   assert.equal((await phone.trySync()).code, 'unreachable');
   assert.ok((await phone.list()).length < 250);
 
+  await phone.restart();
   await phone.sync();
   assert.equal((await phone.list()).length, 250);
+  assert.equal(pageCount, 4, 'only the dropped page is asked for again');
+});
+
+test('an inspection started during a long first pull is backed up between pages, and stays', async () => {
+  const { admin, inspection, newInspection } = await aCrew(server);
+  const records = range(250).map(() => newInspection());
+  await admin.ok.post('/sync', { deviceId: 'office', records });
+  const phone = new Phone(server);
+  await phone.restart();
+  await phone.signIn(admin);
+
+  phone.intercept(/GET \/sync$/, (deliver) => deliver().finally(() => phone.save(inspection)));
+  await phone.sync();
+  const methods = phone.sent(/ \/sync/).map(({ call }) => call.split(' ')[0]);
+  assert.deepEqual(methods, ['GET', 'POST', 'GET', 'GET']);
+  assert.equal((await phone.list()).length, 251);
 });
 
 test('an inspection older than the working set is fetched when opened, and then kept', async () => {

@@ -49,6 +49,16 @@ test('a send made offline outlasts a restart, and goes after its records and pho
   assert.deepEqual(await phone.counts(), ALL_BACKED_UP);
 });
 
+test('with a signal that carries nothing, a send is queued without waiting for a timeout', async () => {
+  const { phone, send } = await aSignedInspection();
+  phone.intercept(/./, dropRequest);
+  await phone.device.connection.check();
+  phone.intercept(/./, () => new Promise(() => {}));
+
+  assert.equal(await send(), null);
+  assert.equal((await phone.work()).waiting[0].sendCount, 1);
+});
+
 test('a push, upload and submit that arrive five times, then after a lost reply, count once', async () => {
   const { admin, phone, inspection, recipient, send, onServer } = await aSignedInspection();
   const repeated = new Set();
@@ -101,4 +111,16 @@ test('an edit that arrives after the submission is refused, and Discard puts bac
 
   await colleague.workspace.records.discard([finding.id]);
   assert.equal((await findingShown()).notes, finding.notes);
+});
+
+test("a record that makes the server fail holds up no other inspection's photo or report", async () => {
+  const { phone, inspection, newInspection, send } = await aSignedInspection();
+  const troublesome = newInspection();
+  await phone.save(troublesome);
+  phone.intercept(/POST \/sync/, (deliver, { data }) =>
+    data.includes(troublesome.id) ? failWith500() : deliver(),
+  );
+
+  assert.equal((await send()).kind, 'full');
+  assert.equal((await phone.contentOf(inspection)).inspection.status, 'submitted');
 });

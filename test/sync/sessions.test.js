@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { anObservation, aPhoto } from '@toeboard/core/test/support/records.js';
 import { aJpeg } from '../../server/test/support/images.js';
 import { startTestServer } from '../../server/test/support/testServer.js';
+import { until } from '../../server/test/support/until.js';
 import { aCrew, ALL_BACKED_UP } from '../support/crew.js';
 import { answerWith, loseReply } from '../support/phone.js';
 
@@ -47,6 +48,25 @@ test('a sign-out ends the session on the server', async () => {
   await phone.device.session.signOut();
   await server.nobody.post('/auth/refresh', { refreshToken }).expect(401);
 });
+
+for (const [occasion, happen] of [
+  ['the connection returns', (phone) => phone.device.connection.check()],
+  ['the app next starts', (phone) => phone.restart()],
+  ['someone signs in', (phone, admin) => phone.signIn(admin).then(phone.sync)],
+]) {
+  test(`a sign-out made offline ends the session on the server when ${occasion}`, async () => {
+    const { admin, phone } = await aCrew(server);
+    const { network, tokenStore } = phone.services;
+    const refreshToken = await tokenStore.read();
+    network.setConnected(false);
+    await phone.device.session.signOut();
+
+    network.setConnected(true);
+    await happen(phone, admin);
+    await until(async () => (await tokenStore.read()) !== refreshToken);
+    await server.nobody.post('/auth/refresh', { refreshToken }).expect(401);
+  });
+}
 
 test('a dead token signs the user out with a count of the work that waits for them', async () => {
   const { admin, phone, inspection, onServer } = await aCrew(server);

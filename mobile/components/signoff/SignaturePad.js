@@ -1,5 +1,5 @@
 import { SIGNATURE_BOX } from '@toeboard/core/drawings.js';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../styles/scales.js';
 import { themedStyles, useTheme } from '../../styles/theme.js';
 import { DrawingSurface } from '../drawing/DrawingSurface.js';
@@ -20,7 +20,11 @@ export function SignaturePad({ label, path, onChange }) {
         </Text>
       )}
       {onChange && <DrawingSurface {...ink} label={label} path={path} onChange={onChange} />}
-      {!onChange && Boolean(path) && <Ink {...ink} d={path} />}
+      {!onChange && Boolean(path) && (
+        <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>
+          <Ink {...ink} d={path} />
+        </View>
+      )}
     </View>
   );
 }

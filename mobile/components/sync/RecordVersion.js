@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount.js';
 import { factsOf } from '../../utils/describeRecord.js';
 import { Thumbnail } from '../photo/Thumbnail.js';
+import { SignaturePad } from '../signoff/SignaturePad.js';
 import { Badge } from '../ui/Badge.js';
 import { Card } from '../ui/Card.js';
 import { Row } from '../ui/Row.js';
@@ -15,6 +16,7 @@ function Facts({ record, rival }) {
   return (
     <>
       {Boolean(record.sha256) && <Thumbnail photo={{ marks: '', ...record }} />}
+      {record.type === 'signature' && <SignaturePad label="Signature" path={record.svgPath} />}
       {Object.entries(factsOf(record, people))
         .filter(isWorthShowing)
         .map(([label, value]) => (

@@ -6,7 +6,7 @@ export async function up(db) {
     table.integer('bytes').notNullable();
     table.integer('width');
     table.integer('height');
-    table.uuid('uploaded_by').references('users.id');
+    table.specificType('uploader_ids', 'uuid[]').notNullable().defaultTo('{}');
     table.timestamp('created_at').notNullable();
     table.primary(['company_id', 'sha256']);
   });
