@@ -94,6 +94,16 @@ export default defineConfig([
     },
   },
   {
+    files: ['{core,server}/**'],
+    ignores: ['*/test/**'],
+    rules: {
+      'import/no-extraneous-dependencies': [
+        'error',
+        { devDependencies: false, includeInternal: true },
+      ],
+    },
+  },
+  {
     files: ['{core,mobile}/**'],
     ignores: ['*/test/**', '**/*.web.js'],
     rules: {

@@ -30,11 +30,21 @@ function renameColumns(result) {
   return withFieldNames(result);
 }
 
+/** How pg connects, so that neither end waits long on a machine that has vanished. */
+export const connectionTo = (url) => ({
+  connectionString: url,
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  // A server that freezes or loses power during a write would hold its company's row for hours.
+  idle_in_transaction_session_timeout: 30_000,
+});
+
 /** Knex, with names in camelCase here and in snake_case there. What is inside jsonb is left alone. */
 export const connectDatabase = (url, { log, poolSize = 2 }) =>
   knex({
     client: 'pg',
-    connection: { connectionString: url, keepAlive: true, connectionTimeoutMillis: 5000 },
+    connection: connectionTo(url),
     pool: { min: 0, max: poolSize },
     acquireConnectionTimeout: 15_000,
     migrations: { directory: path.join(import.meta.dirname, 'migrations') },

@@ -1,3 +1,3 @@
-import { deliverMail } from '../logic/mail.js';
+import { mailQueued } from '../logic/mail.js';
 
-export const MAIL_JOBS = [{ name: 'mail', concurrency: 4, handle: deliverMail }];
+export const MAIL_JOBS = [{ name: 'mail', concurrency: 4, handle: mailQueued }];

@@ -15,3 +15,7 @@ export async function deliverMail({ mailer, log }, mail) {
     log.warn({ err }, 'The mail server refused a mail');
   }
 }
+
+/** The job behind `queueMail`. */
+export const mailQueued = (services, mail, { id }) =>
+  deliverMail(services, { ...mail, messageId: messageIdFor(services.config, id) });

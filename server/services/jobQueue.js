@@ -1,4 +1,5 @@
 import PgBoss from 'pg-boss';
+import { connectionTo } from '../data/database.js';
 import { startWorker } from './jobWorker.js';
 
 /**
@@ -21,7 +22,7 @@ const queueOptions = ({ retryLimit = 16, expireInSeconds = 90 }) => ({
 
 export function createJobQueue(databaseUrl, log) {
   const connect = (options) =>
-    new PgBoss({ connectionString: databaseUrl, max: 2, ...options }).on('error', (err) =>
+    new PgBoss({ ...connectionTo(databaseUrl), max: 2, ...options }).on('error', (err) =>
       log.error({ err }, 'The job queue failed'),
     );
   const boss = connect({ migrate: false, maintenanceIntervalSeconds: 10 });

@@ -1,6 +1,10 @@
+import { retry } from 'es-toolkit';
 import pLimit from 'p-limit';
 
 const POLL_MS = 1000;
+
+// Otherwise one dropped connection has a finished job handed out again, and its mail sent twice.
+const record = (outcome) => retry(outcome, { retries: 5, delay: 500 });
 
 /**
  * Works one queue until it is empty. pg-boss's own `work` rests after every job, and leaves a
@@ -19,10 +23,10 @@ export function startWorker(boss, { name, handle, concurrency = 1 }, services) {
       await handle(services, data, { id, isLastTry });
     } catch (err) {
       services.log[isLastTry ? 'error' : 'warn']({ err, job: name, id, isLastTry }, 'A job failed');
-      return boss.fail(name, id, { message: err.message });
+      return record(() => boss.fail(name, id, { message: err.message }));
     }
     // Deleted rather than archived, since a mail's data may hold a private link.
-    return boss.deleteJob(name, id);
+    return record(() => boss.deleteJob(name, id));
   }
 
   async function takeNext() {
