@@ -1,11 +1,11 @@
-import { keepPreviousData, useMutation } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { scopeOptionsOf } from '@toeboard/core/analytics/scope.js';
-import { shareFile } from '../services/sharing';
-import { showErrorToast } from '../services/toast.js';
 import { useAccount } from './useAccount.js';
 import { useApi } from './useApi.js';
+import { useToday } from './useClock.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useOwnGroups } from './useOwnGroups.js';
+import { useServerFile } from './useServerFile.js';
 
 const NO_CHOICES = { sites: [], checklists: [], standards: [] };
 
@@ -31,13 +31,10 @@ export function useScopeOptions() {
   return scopeOptionsOf({ ...choices, groups: useOwnGroups(), people: useAccount().people });
 }
 
-export function useFindingsExport(filter) {
-  const api = useApi();
-  return useMutation({
-    async mutationFn() {
-      const bytes = await api.download('/analytics/findings.csv', filter);
-      await shareFile({ name: 'findings.csv', mimeType: 'text/csv', bytes });
-    },
-    onError: (error) => showErrorToast(error),
+export const useFindingsExport = (filter) =>
+  useServerFile({
+    path: '/analytics/findings.csv',
+    params: filter,
+    name: `findings-${useToday()}.csv`,
+    mimeType: 'text/csv',
   });
-}

@@ -2,6 +2,7 @@ import { pick, pickBy } from 'es-toolkit';
 import { versionIdsOf } from './checklists.js';
 import { atSite, pageBy, visibleTo, withinReachOf } from './inspections.js';
 import { SEVERITY, TAG } from './outcomes.js';
+import { inSnapshot } from './records.js';
 
 /**
  * A filter in the table's terms.
@@ -16,6 +17,18 @@ import { SEVERITY, TAG } from './outcomes.js';
 
 const MOST_ROWS = 100;
 const SCORES = 'count(*) as inspection_count, avg(score) as average_score';
+
+// PostgreSQL cannot tell how few periods there are, or how many deficiencies. Left to itself it
+// sorts every inspection, and has its workers hand over each deficiency instead of their counts.
+const PLANNER_SETTINGS = `set local work_mem = '64MB'; set local parallel_tuple_cost = 1;
+  set local min_parallel_table_scan_size = '2MB'; set local jit = off`;
+
+/** Runs these queries so that their figures agree with each other. */
+export const inAnalysis = (db, read) =>
+  inSnapshot(db, async (trx) => {
+    await trx.raw(PLANNER_SETTINGS);
+    return read(trx);
+  });
 
 function outcomes(db, selection) {
   const { user, since = '-infinity', until = 'infinity', site, checklistId } = selection;

@@ -6,12 +6,12 @@ import {
   deficienciesByItem,
   deficienciesBySite,
   findSpan,
+  inAnalysis,
   listInspectedSites,
   listRanking,
   scoresByPeriod,
 } from '../data/analytics.js';
 import { tagOf } from '../data/outcomes.js';
-import { inSnapshot } from '../data/records.js';
 import { listUsedChecklists, selectionFor } from './selection.js';
 
 /** How many inspections are selected and how they scored, in all and over time. */
@@ -58,7 +58,7 @@ async function rankStandards(db, selection) {
 }
 
 export const readAnalytics = ({ db }, user, { rankBy = 'site', ...filter }) =>
-  inSnapshot(db, async (trx) => {
+  inAnalysis(db, async (trx) => {
     const selection = await selectionFor(trx, user, filter);
     const topStandards = await rankStandards(trx, selection);
     return {

@@ -7,12 +7,16 @@ import { listUsers } from '@toeboard/server/data/users.js';
 import { uploadImage } from '@toeboard/server/logic/media.js';
 import { submitReport } from '@toeboard/server/logic/submissions.js';
 import { addMinutes } from 'date-fns/addMinutes';
+import { memoize } from 'es-toolkit';
+import pLimit from 'p-limit';
 import { followUp } from './followUp.js';
 import { save, servicesInThePast } from './past.js';
 import { drawScene, SCENE_NAMES } from './pictures/pictures.js';
 import { seededRandom } from './random.js';
 import { planVisits } from './visits.js';
 import { walkSite } from './walk.js';
+
+const SEED = 1_926_501;
 
 async function uploadPictures(services, user) {
   const upload = async (bytes) => (await uploadImage(services, user, bytes)).sha256;
@@ -29,47 +33,61 @@ async function submit(past, user, { inspection, contentHash }, { daysAgo, send }
     id: randomUUID(),
     recipients: [inspection.contactEmail],
     contentHash,
-    // A short Word file takes a fraction of the time that a PDF does.
-    ...(daysAgo < 5 ? { format: 'pdf' } : { format: 'docx', template: 'summary' }),
+    // Word needs no Chromium, and a summary no photos, which keeps the first start short.
+    format: 'docx',
+    template: daysAgo < 5 ? 'standard' : 'summary',
     ...send,
   });
   await submitReport(past, user, { ...request, inspectionId: inspection.id });
   await past.runJobs();
 }
 
-/**
- * Acts out a company's work, through the logic that serves real requests: the `visits` given, or
- * else six months of them. It gives the walk of each.
- */
-export async function seedHistory(services, { companyId, timeZone, visits }) {
-  const { db, clock } = services;
+async function actOut(services, visit, { timeZone, people, groups, checklists, pictures }) {
+  const { site, daysAgo, index } = visit;
   const past = servicesInThePast(services);
-  const random = seededRandom(1_926_501);
-  const people = await listUsers(db, companyId);
-  const groups = await listGroups(db, companyId);
-  const checklists = await listCurrentChecklists(db, companyId);
-  const pictures = await uploadPictures(services, people[0]);
-  const today = dateIn(clock.now(), timeZone);
-  const walks = [];
+  const random = seededRandom(SEED * (index + 1));
+  const now = services.clock.now();
+  const morning = momentOn(addCalendarDays(dateIn(now, timeZone), -daysAgo), timeZone, 10);
+  past.clock.set(daysAgo > 0 ? addMinutes(morning, random.below(150)) : now);
 
-  for (const [index, visit] of (visits ?? planVisits(random)).entries()) {
-    const { site, daysAgo } = visit;
-    const morning = momentOn(addCalendarDays(today, -daysAgo), timeZone, 10);
-    past.clock.set(daysAgo > 0 ? addMinutes(morning, random.below(150)) : clock.now());
-
-    const user = people[index % people.length];
-    const editor = { user, people, now: past.clock.now(), timeZone, newId: randomUUID };
-    const { id } = checklists.find(({ title }) => title.startsWith(site.checklist));
-    const checklist = await findChecklist(db, id);
-    const groupId = groups.find(({ name }) => name === site.group).id;
-    const walk = walkSite(visit, { checklist, groupId, editor, pictures, random });
-    walks.push(walk);
-    await save(past, user, walk.records);
-    if (visit.status !== 'submitted') continue;
-
+  const user = people[index % people.length];
+  const editor = { user, people, now: past.clock.now(), timeZone, newId: randomUUID };
+  const { id } = checklists.find(({ title }) => title.startsWith(site.checklist));
+  const checklist = await findChecklist(past.db, id);
+  const groupId = groups.find(({ name }) => name === site.group).id;
+  const walk = walkSite(visit, { checklist, groupId, editor, pictures, random });
+  await save(past, user, walk.records);
+  if (visit.status === 'submitted') {
     past.clock.advance({ minutes: 12 });
     await submit(past, user, walk, visit);
     await followUp(past, walk, { editor, pictures });
   }
-  return walks;
+  return walk;
+}
+
+/**
+ * Acts out a company's work, through the logic that serves real requests: the `visits` given, or
+ * else six months of them. It gives the walk of each.
+ */
+export async function seedHistory(
+  services,
+  { companyId, timeZone, visits = planVisits(seededRandom(SEED)) },
+) {
+  const { db } = services;
+  const people = await listUsers(db, companyId);
+  const company = {
+    timeZone,
+    people,
+    groups: await listGroups(db, companyId),
+    checklists: await listCurrentChecklists(db, companyId),
+    pictures: await uploadPictures(services, people[0]),
+  };
+
+  // A report looks back at its site's last visit, so only the sites may run side by side.
+  const queueAt = memoize(() => pLimit(1));
+  return Promise.all(
+    visits.map((visit, index) =>
+      queueAt(visit.site.details.siteName)(actOut, services, { ...visit, index }, company),
+    ),
+  );
 }

@@ -13,13 +13,13 @@ const KINDS = { line: fromLibrary('LineChart'), bar: fromLibrary('BarChart') };
  * A chart of `data`'s `label` and `value`, in the theme's colors and as wide as its place.
  * @param {{ kind: keyof typeof KINDS, description: string }} props Any others are the library's.
  */
-export function Chart({ kind, description, height, ...props }) {
+export function Chart({ kind, description, height, style, ...props }) {
   const colors = useTheme();
   const [width, setWidth] = useState(0);
   const Drawing = KINDS[kind];
   const theme = {
-    background: colors.card,
-    plotBackground: colors.card,
+    background: 'transparent',
+    plotBackground: 'transparent',
     grid: colors.line,
     axis: colors.line,
     text: colors.text,
@@ -39,7 +39,7 @@ export function Chart({ kind, description, height, ...props }) {
       accessible
       role="img"
       aria-label={description}
-      style={{ height }}
+      style={[{ height }, style]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <Suspense>

@@ -14,10 +14,10 @@ export function Results({ analytics, onChange }) {
   const { averageScore, inspectionCount, deficiencyCount } = analytics;
   return (
     <>
-      <Row>
-        <StatTile label="Avg. score" value={formatScore(averageScore)} />
-        <StatTile label="Inspections" value={formatCount(inspectionCount)} />
-        <StatTile label="Deficiencies" value={formatCount(deficiencyCount)} />
+      <Row wrap>
+        <StatTile fit label="Avg. score" value={formatScore(averageScore)} />
+        <StatTile fit label="Inspections" value={formatCount(inspectionCount)} />
+        <StatTile fit label="Deficiencies" value={formatCount(deficiencyCount)} />
       </Row>
       <TrendCard analytics={analytics} />
       {deficiencyCount === 0 ? (

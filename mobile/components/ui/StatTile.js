@@ -3,9 +3,10 @@ import { SPACE } from '../../styles/scales.js';
 import { Card } from './Card.js';
 import { Text } from './Text.js';
 
-export function StatTile({ value, label, color, onPress }) {
+/** Tiles in a row are of one width, unless they `fit` their words. */
+export function StatTile({ value, label, color, fit, onPress }) {
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.tile, fit ? styles.fitted : styles.even]}>
       <Text variant="figure" color={color}>
         {value}
       </Text>
@@ -17,5 +18,7 @@ export function StatTile({ value, label, color, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignSelf: 'stretch', gap: 0, padding: SPACE.md, paddingRight: 0 },
+  even: { flex: 1 },
+  fitted: { flexGrow: 1 },
+  tile: { alignSelf: 'stretch', gap: 0, padding: SPACE.md, paddingRight: 0 },
 });

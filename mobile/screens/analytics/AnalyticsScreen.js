@@ -9,6 +9,7 @@ import { QueryState } from '../../components/ui/QueryState.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { useAnalytics, useFindingsExport } from '../../hooks/useAnalytics.js';
 import { useAnalyticsFilter } from '../../hooks/useAnalyticsFilter.js';
+import { showErrorToast } from '../../services/toast.js';
 import { useTheme } from '../../styles/theme.js';
 
 export function AnalyticsScreen() {
@@ -30,7 +31,7 @@ export function AnalyticsScreen() {
             icon="download-outline"
             label="Export findings as CSV"
             disabled={exporting.isPending || !query.data?.inspectionCount}
-            onPress={() => exporting.mutate()}
+            onPress={() => exporting.mutateAsync().catch(showErrorToast)}
           />
         </>
       }
