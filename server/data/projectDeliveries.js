@@ -9,7 +9,8 @@ export const endProjectDelivery = (db, id, state) =>
   db('projectDeliveries').where({ id }).update({ state });
 
 /** @returns {Promise<{ id: string }[]>} */
-export const requeueFailedDeliveries = (db, integrationId, now) =>
+export const requeueProjectDeliveries = (db, { integrationId, states }, now) =>
   db('projectDeliveries')
-    .where({ integrationId, state: 'failed' })
+    .where({ integrationId })
+    .whereIn('state', states)
     .update({ state: 'queued', queuedAt: now }, ['id']);

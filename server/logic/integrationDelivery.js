@@ -5,7 +5,7 @@ import {
   endProjectDelivery,
   findProjectDelivery,
   insertProjectDeliveries,
-  requeueFailedDeliveries,
+  requeueProjectDeliveries,
 } from '../data/projectDeliveries.js';
 import { findSubmission } from '../data/submissions.js';
 import { isRefusal } from '../services/mailer.js';
@@ -35,11 +35,11 @@ export async function queueForProjects({ jobs }, trx, { inspection, submission }
   await jobs.queue(trx, JOB, await insertProjectDeliveries(trx, deliveries));
 }
 
-/** Records that a project was reached, and sends it the reports that had been given up on. */
-export const markReached = ({ db, jobs, clock }, { id }) =>
+/** Records that a project was reached, and sends it now the reports in one of `states`. */
+export const markReached = ({ db, jobs, clock }, { id }, states) =>
   db.transaction(async (trx) => {
     await updateIntegration(trx, id, CONNECTED);
-    const missed = await requeueFailedDeliveries(trx, id, clock.now());
+    const missed = await requeueProjectDeliveries(trx, { integrationId: id, states }, clock.now());
     if (missed.length > 0) await jobs.queue(trx, JOB, missed);
   });
 
@@ -61,5 +61,5 @@ export async function deliverToProject(services, { id }, { isLastTry }) {
     throw error;
   }
   await endProjectDelivery(db, id, 'sent');
-  await markReached(services, integration);
+  await markReached(services, integration, ['failed']);
 }

@@ -133,6 +133,24 @@ test('a failing webhook shows its reason, and is tried again under the same id',
   assert.equal(new Set(ids).size, 1);
 });
 
+test('a good test does not leave a report waiting for a distant retry', async (t) => {
+  const { admin, byWebhook, connect, newest, sendReport } = await aCompany();
+  const receiver = await startReceiver(t, { status: 503 });
+  const { id } = await connect(byWebhook(receiver.url));
+  await sendReport();
+  const postponeRetry = () =>
+    server
+      .db('pgboss.job')
+      .where({ name: 'deliver-to-project', state: 'retry' })
+      .update({ startAfter: '2999-01-01' });
+  await until(postponeRetry);
+
+  receiver.status = 200;
+  await admin.ok.post(`/integrations/${id}/test`);
+  await server.settle();
+  assert.equal((await newest()).sentCount, 1);
+});
+
 test('a redirect is an error, and is not followed', async (t) => {
   const { byWebhook, connect } = await aCompany();
   const target = await startReceiver(t);

@@ -10,6 +10,7 @@ import { anEmail } from '@toeboard/server/test/support/people.js';
 import { range } from 'es-toolkit';
 import { expectAccessible } from '../support/axe.js';
 import { expect, test } from '../support/fixtures.js';
+import { goOffline } from '../support/offline.js';
 import {
   answer,
   continueToReport,
@@ -38,18 +39,6 @@ async function aStartedInspection(admin, fields) {
     editorPath: `${path}/observations/${observation.id}`,
     stored: async (type) => (await admin.ok.get(path)).records.filter((one) => one.type === type),
   };
-}
-
-/** Cuts the connection once the app and its checklists are on the device. */
-async function goOffline(page) {
-  await page.goto('/sync');
-  await button(page, 'Sync now').click();
-  await expect(page.getByText('Sync finished.')).toBeVisible();
-  await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
-    .toBe('activated');
-  await page.context().setOffline(true);
-  await expect(status(page, 'Offline.')).toBeVisible();
 }
 
 test('acceptance check 4: a finding and its photo saved offline survive a reload, then sync', async ({

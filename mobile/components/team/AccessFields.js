@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useAccount } from '../../hooks/useAccount.js';
 import { optionsOf } from '../../utils/optionsOf.js';
 import { MultiSelectField } from '../form/MultiSelectField.js';
-import { PickerField } from '../form/PickerField.js';
+import { RadioField } from '../form/RadioField.js';
 
 const ROLE_HINTS = {
   inspector: 'Sees and edits the inspections of their own groups.',
@@ -15,7 +15,7 @@ export function AccessFields({ control }) {
   const [role, groupIds] = useWatch({ control, name: ['role', 'groupIds'] });
   return (
     <>
-      <PickerField
+      <RadioField
         control={control}
         name="role"
         label="Role"

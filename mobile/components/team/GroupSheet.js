@@ -3,7 +3,7 @@ import { useSaveGroup } from '../../hooks/useCompany.js';
 import { useZodForm } from '../../hooks/useZodForm.js';
 import { showToast } from '../../services/toast.js';
 import { optionsOf } from '../../utils/optionsOf.js';
-import { PickerField } from '../form/PickerField.js';
+import { RadioField } from '../form/RadioField.js';
 import { TextField } from '../form/TextField.js';
 import { EditSheet } from './EditSheet.js';
 
@@ -26,7 +26,7 @@ export function GroupSheet({ group: { id, name, kind }, onClose }) {
         kind="name"
         onSubmitEditing={save}
       />
-      <PickerField
+      <RadioField
         control={form.control}
         name="kind"
         label="Kind"

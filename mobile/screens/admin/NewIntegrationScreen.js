@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { ChoiceField } from '../../components/form/ChoiceField.js';
 import { FormError } from '../../components/form/FormError.js';
-import { PickerField } from '../../components/form/PickerField.js';
+import { RadioField } from '../../components/form/RadioField.js';
 import { TextField } from '../../components/form/TextField.js';
 import { announceTest } from '../../components/integrations/announceTest.js';
 import { coverageOptions } from '../../components/integrations/coverage.js';
@@ -74,7 +74,7 @@ export function NewIntegrationScreen({ navigation }) {
         hint="No other reports go to it. A site is listed once it has an inspection."
         options={options}
       />
-      <PickerField
+      <RadioField
         control={form.control}
         name="provider"
         label="Connect by"

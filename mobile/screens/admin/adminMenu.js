@@ -4,7 +4,7 @@ export const ADMIN_MENU = [
   {
     route: ROUTES.team,
     title: 'Team',
-    subtitle: 'Invite people and set what they can see',
+    subtitle: 'People, roles and invitations',
     icon: 'people-outline',
   },
   {
