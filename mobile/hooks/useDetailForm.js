@@ -1,4 +1,4 @@
-import { confirmDiscard } from './useLeaveGuard.js';
+import { guardClose } from './useLeaveGuard.js';
 import { useZodForm } from './useZodForm.js';
 
 /**
@@ -17,6 +17,6 @@ export function useDetailForm(schema, defaultValues, { onSave, onClose }) {
     /** Saves these values in place of the form's. */
     choose,
     save: form.submit(choose),
-    close: async () => (!isDirty || (await confirmDiscard())) && onClose(),
+    close: guardClose(isDirty, onClose),
   };
 }

@@ -10,7 +10,10 @@ const QUESTION = {
   destructive: true,
 };
 
-export const confirmDiscard = () => confirm(QUESTION);
+/** Makes a sheet's `onClose` ask first, if there are unsaved changes. */
+export const guardClose = (hasChanges, onClose) => async () => {
+  if (!hasChanges || (await confirm(QUESTION))) onClose();
+};
 
 /**
  * Asks before the user leaves a screen with unsaved changes.
@@ -21,7 +24,7 @@ export function useLeaveGuard(hasChanges) {
   const isSaved = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const mayLeave = await (isSaved.current || confirmDiscard());
+    const mayLeave = await (isSaved.current || confirm(QUESTION));
     if (mayLeave) navigation.dispatch(data.action);
   });
 

@@ -1,4 +1,4 @@
-import { confirmDiscard } from '../../hooks/useLeaveGuard.js';
+import { guardClose } from '../../hooks/useLeaveGuard.js';
 import { FormError } from '../form/FormError.js';
 import { Sheet } from '../modal/Sheet.js';
 import { Button } from '../ui/Button.js';
@@ -6,16 +6,11 @@ import { Button } from '../ui/Button.js';
 /** A form that saves to the server. It asks before it closes on unsaved changes. */
 export function EditSheet({ title, form, saveTitle = 'Save', onSave, onClose, footer, children }) {
   const { isDirty, isSubmitting } = form.formState;
-
-  async function close() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       visible
       title={title}
-      onClose={close}
+      onClose={guardClose(isDirty, onClose)}
       footer={
         <>
           <Button title={saveTitle} loading={isSubmitting} onPress={onSave} />
