@@ -4,6 +4,9 @@ import pLimit from 'p-limit';
 const PRINTS_AT_ONCE = 3;
 const PRINT_TIMEOUT_MS = 180_000;
 const QUIET = ['--disable-background-networking', '--disable-component-update', '--disable-sync'];
+// Chromium refuses to start as root with its sandbox on.
+const SANDBOX = process.getuid?.() === 0 ? ['--no-sandbox'] : [];
+const PDF_OPTIONS = { preferCSSPageSize: true, printBackground: true, tagged: true, outline: true };
 
 // No such host can exist. The document and its files are answered from memory.
 const DOCUMENT_URL = 'https://document.invalid/';
@@ -13,13 +16,15 @@ async function printIn(context, html, files) {
     [DOCUMENT_URL, { body: html, contentType: 'text/html; charset=utf-8' }],
     ...[...files].map(([name, { bytes }]) => [DOCUMENT_URL + name, { body: bytes }]),
   ]);
-  await context.route('**', (route) => {
-    const reply = replies.get(route.request().url());
-    return reply ? route.fulfill(reply) : route.abort();
-  });
   const page = await context.newPage();
-  await page.goto(DOCUMENT_URL, { timeout: 0 });
-  return page.pdf({ preferCSSPageSize: true, printBackground: true, tagged: true, outline: true });
+  page.setDefaultTimeout(0);
+  page.on('request', (request) => {
+    const reply = replies.get(request.url());
+    return reply ? request.respond(reply) : request.abort();
+  });
+  await Promise.all([page.setJavaScriptEnabled(false), page.setRequestInterception(true)]);
+  await page.goto(DOCUMENT_URL);
+  return Buffer.from(await page.pdf(PDF_OPTIONS));
 }
 
 /** Prints HTML with one Chromium that stays running, and starts another if that one dies. */
@@ -28,11 +33,13 @@ export function createPrinter({ executablePath, log }) {
   let running = null;
 
   async function launch() {
-    // Playwright takes half a second to load, which commands that never print are spared.
-    const { chromium } = await import('playwright-core');
+    // Commands that never print are spared the time that this takes to load.
+    const puppeteer = await import('puppeteer-core');
     // The server finishes its prints on a signal, and closes the browser itself.
     const signals = { handleSIGINT: false, handleSIGTERM: false, handleSIGHUP: false };
-    const browser = await chromium.launch({ executablePath, args: QUIET, ...signals });
+    // Over a pipe Chromium opens no port, and ends by itself if this process is killed.
+    const args = [...QUIET, ...SANDBOX];
+    const browser = await puppeteer.launch({ executablePath, args, pipe: true, ...signals });
     return browser.once('disconnected', () => (running = null));
   }
 
@@ -44,7 +51,7 @@ export function createPrinter({ executablePath, log }) {
 
   async function printOnce(html, files) {
     const browser = await warmUp();
-    const context = await browser.newContext({ javaScriptEnabled: false });
+    const context = await browser.createBrowserContext();
     try {
       return await withTimeout(() => printIn(context, html, files), PRINT_TIMEOUT_MS);
     } finally {

@@ -29,11 +29,11 @@ it('runs no script and loads nothing from outside', async (t) => {
 
 it('prints three at a time, and gives each caller its own document', async (t) => {
   const browser = await printer.warmUp();
-  const open = browser.newContext.bind(browser);
+  const open = browser.createBrowserContext.bind(browser);
   let mostAtOnce = 0;
-  t.mock.method(browser, 'newContext', async (options) => {
+  t.mock.method(browser, 'createBrowserContext', async (options) => {
     const context = await open(options);
-    mostAtOnce = Math.max(mostAtOnce, browser.contexts().length);
+    mostAtOnce = Math.max(mostAtOnce, browser.browserContexts().filter(({ id }) => id).length);
     return context;
   });
 
@@ -44,11 +44,9 @@ it('prints three at a time, and gives each caller its own document', async (t) =
 
 it('replaces a Chromium that dies, and finishes the print that was under way', async () => {
   const browser = await printer.warmUp();
-  const session = await browser.newBrowserCDPSession();
-  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
 
   const underway = printed('Survivor');
-  process.kill(processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
+  browser.process().kill('SIGKILL');
   assert.equal(await underway, 'Survivor');
   assert.notEqual(await printer.warmUp(), browser);
 });
