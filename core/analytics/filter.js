@@ -11,12 +11,7 @@ const orUnset = (schema) =>
 export const scopeSchema = z.object({
   groupId: orUnset(id()),
   // A site's name, whoever the client, or one site's key.
-  site: orUnset(
-    z
-      .string()
-      .max(1000)
-      .regex(/^\P{Cc}*$/u, 'That is not a site'),
-  ),
+  site: orUnset(line(1000)),
   checklistId: orUnset(id()),
   standard: orUnset(line()),
   severity: orUnset(z.coerce.number(BAD_SEVERITY).pipe(z.literal([1, 2, 3, 4], BAD_SEVERITY))),

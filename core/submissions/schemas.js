@@ -9,8 +9,9 @@ export const NO_RECIPIENTS = 'Add at least one recipient';
 
 export const recipientsSchema = z
   .array(email(), 'Send a list of email addresses')
-  .overwrite(uniq)
-  .max(BOUNDS.recipients, `Send to at most ${BOUNDS.recipients} recipients`);
+  // The bound comes first, or Zod reads every entry of a huge list before it counts them.
+  .max(BOUNDS.recipients, `Send to at most ${BOUNDS.recipients} recipients`)
+  .overwrite(uniq);
 
 /** What the sender chooses. A courtesy copy goes to the site contact, so it needs no recipients. */
 export const sendChoicesSchema = z

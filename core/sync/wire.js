@@ -25,7 +25,7 @@ export function orRefusal(work) {
 
 /**
  * One record of a push: parsed as `incoming`, or refused with `error`.
- * @typedef {{ id: unknown, incoming?: object, error?: Problem }} PushEntry
+ * @typedef {{ id: string | null, incoming?: object, error?: Problem }} PushEntry
  */
 
 // Twice as quick. Compiling needs eval, so the app's own parsing goes without it.
@@ -38,7 +38,7 @@ export function readPush(records) {
     throw new Problem('too_large', { message });
   }
   return records.map((input) => ({
-    id: input?.id ?? null,
+    id: typeof input?.id === 'string' ? input.id : null,
     ...orRefusal(() => ({ incoming: parseInput(compiled(schemaFor(input)), input) })),
   }));
 }

@@ -37,6 +37,8 @@ export class Inbox {
   mails = [];
   /** Set this to refuse mail: `({ to, size }) => reason | null`. */
   refuse = null;
+  /** Set this to turn every sender away, as a mail service does with a suspended account. */
+  refusesSenders = false;
   #taken = new WeakSet();
   #arrivals = new EventEmitter().setMaxListeners(0);
   #port = 0;
@@ -52,6 +54,8 @@ export class Inbox {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 100,
+      onMailFrom: (_sender, _session, done) =>
+        done(this.refusesSenders ? new Error('Sender not allowed') : null),
       onData: (stream, { envelope }, done) =>
         this.#receive(stream, envelope).then(() => done(), done),
     });

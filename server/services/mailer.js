@@ -8,9 +8,12 @@ export function createMailer({ smtpUrl, mailFrom }) {
   return { send: (mail) => transport.sendMail(mail) };
 }
 
-/** Whether the mail server refused this recipient or this message for good. */
+/**
+ * Whether the mail server refused this recipient or this message for good. A refused sender or
+ * login is not that: it holds for all mail, which waits until the settings are put right.
+ */
 export const isRefusal = (error) =>
-  error.responseCode >= 500 && ['EENVELOPE', 'EMESSAGE'].includes(error.code);
+  error.responseCode >= 500 && ['RCPT TO', 'DATA'].includes(error.command);
 
 export const explainMailFailure = ({ response }) =>
   response

@@ -54,6 +54,17 @@ test('mail waits while the mail server is down, and goes out when it is back', a
   assert.equal((await inbox.waitFor(to)).subject, 'Hello');
 });
 
+test('mail also waits while the mail server turns the sender away', async () => {
+  const to = anEmail();
+  await server.settle();
+  inbox.refusesSenders = true;
+  await queueMail(services, db, aMail(to));
+  await server.settle();
+
+  inbox.refusesSenders = false;
+  assert.equal((await inbox.waitFor(to)).subject, 'Hello');
+});
+
 test('a mail that is refused for good is not tried again', async () => {
   inbox.refuse = () => 'No such mailbox';
   await queueMail(services, db, aMail(anEmail()));

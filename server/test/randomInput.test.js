@@ -122,3 +122,33 @@ test('no mutation of a request to a fix page causes a fault', async () => {
     }
   }
 });
+
+test('half a character in a saved filter is dropped', async () => {
+  const admin = await server.signUp();
+  const filterJson = { site: 'Pier\ud800' };
+  const schedule = { name: 'Pier', cadence: 'weekly', recipients: [anEmail()], filterJson };
+  assert.deepEqual((await admin.ok.post('/schedules', schedule)).filterJson, { site: 'Pier' });
+});
+
+test('a list past its bound is refused without reading its entries', async () => {
+  const admin = await server.signUp();
+  const many = Array(100_000).fill(0);
+  const records = [{ type: 'observation', contributingFactors: many }];
+  const refusals = [
+    (await admin.post('/schedules', { recipients: many })).body,
+    (await admin.post('/auth/invite', { groupIds: many })).body,
+    ...(await push(admin, records)),
+  ];
+  for (const { error } of refusals) assert.ok(Object.keys(error.fields).length < 10);
+});
+
+test('an id nested too deep to write back fails as one bad record', async () => {
+  const admin = await server.signUp();
+  const id = '['.repeat(100_000) + ']'.repeat(100_000);
+  const body = `{"deviceId":"phone","records":[{"id":${id}}]}`;
+  await admin
+    .post('/sync')
+    .type('json')
+    .send(body)
+    .expect(200, /"id":null,"status":"failed"/);
+});
