@@ -37,8 +37,8 @@ export const optionalEmail = () =>
 export const instant = () =>
   z.iso
     .datetime({ offset: true, error: 'Enter a valid date and time' })
-    .regex(/^[12]/, 'Enter a valid date and time')
-    .transform((value) => (IN_UTC.test(value) ? value : new Date(value).toISOString()));
+    .transform((value) => (IN_UTC.test(value) ? value : new Date(value).toISOString()))
+    .pipe(z.string().regex(/^[12]/, 'Enter a valid date and time'));
 
 /** A day with no time zone, as `YYYY-MM-DD`. */
 export const calendarDate = () =>

@@ -14,7 +14,8 @@ const envelope = (type) => ({
 
 function tombstoneSchema(type, parent) {
   // An answer is found through its inspection. Any other record is found by its id alone.
-  const parentId = type === 'itemResponse' ? id() : id().optional();
+  const parentId =
+    type === 'itemResponse' ? id('Name the inspection that this answer is in') : id().optional();
   return z.object({ ...envelope(type), ...(parent && { [parent.key]: parentId }) });
 }
 

@@ -86,14 +86,16 @@ function toColumns({ record: { syncState, syncError, ...data }, ...row }) {
 /** @param {Row[]} rows */
 export async function putRows(sql, rows) {
   if (rows.length === 0) return;
+  // Materialized, or SQLite would write each row out as text again for every column read from it.
   await sql.run(
-    `INSERT INTO records (user_id, id, type, inspection_id, parent_id, live, sync_state, sync_error,
+    `WITH given AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each($rows))
+     INSERT INTO records (user_id, id, type, inspection_id, parent_id, live, sync_state, sync_error,
        base_updated_at, sha256, site_key, started_at, data, server_data)
      SELECT $user, value ->> '$.data.id', value ->> '$.data.type', value ->> 'inspectionId',
        value ->> 'parentId', value ->> '$.data.deleted' IS NOT 1, value ->> 'syncState',
        value ->> 'syncError', value ->> 'baseUpdatedAt', value ->> '$.data.sha256',
        value ->> 'siteKey', value ->> '$.data.startedAt', value ->> 'data', value ->> 'serverRecord'
-     FROM json_each($rows) WHERE true
+     FROM given WHERE true
      ON CONFLICT DO UPDATE SET live = excluded.live, sync_state = excluded.sync_state,
        sync_error = excluded.sync_error, base_updated_at = excluded.base_updated_at,
        sha256 = excluded.sha256, site_key = excluded.site_key, started_at = excluded.started_at,

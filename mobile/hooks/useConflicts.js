@@ -1,4 +1,5 @@
 import { editedFieldsOf } from '@toeboard/core/records/content.js';
+import { RECORD_TYPES } from '@toeboard/core/records/types.js';
 import { orToast, useRecords } from './useRecords.js';
 import { useWorkspace } from './useWorkspace.js';
 
@@ -9,8 +10,11 @@ export function useConflicts() {
   const dismiss = ({ id }) => orToast(conflicts.dismiss(id));
 
   async function restore(conflict) {
-    const { type, id } = conflict.copy;
-    return (await save({ type, id, ...editedFieldsOf(conflict.copy) })) && dismiss(conflict);
+    const { copy, winner } = conflict;
+    const { type, id } = copy;
+    // It is put back as if it had won, so an action that was closed meanwhile stays closed.
+    const restored = RECORD_TYPES[type].reconcile?.(copy, winner) ?? copy;
+    return (await save({ type, id, ...editedFieldsOf(restored) })) && dismiss(conflict);
   }
   return { dismiss, restore };
 }

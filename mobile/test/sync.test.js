@@ -1,11 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Problem } from '@toeboard/core/problems.js';
 import {
+  anAction,
   anInspection,
   anObservation,
   aPhoto,
   aSignature,
   deleted,
+  edited,
 } from '@toeboard/core/test/support/records.js';
 import { Path } from 'react-native-svg';
 import { createDeviceStandIns } from '../../test/support/deviceStandIns.js';
@@ -77,6 +79,23 @@ test('two signatures in conflict are both drawn for comparing', async () => {
   const drawings = await screen.findAllByRole('img', { name: 'Signature' });
   const paths = drawings.map((drawing) => drawing.findByType(Path).props.d);
   expect(paths).toEqual(['M9 9L99 99', signature.svgPath]);
+});
+
+test('restoring an edit that lost to a closure leaves the action closed', async () => {
+  const { server, inspection, finding } = aStartedInspection();
+  const action = anAction(finding);
+  server.seed([finding, action]);
+  const mine = { type: action.type, id: action.id, title: 'Fit a mid rail too' };
+  const stored = await afterEarlierWork(server, ({ records }) => records.save([mine]));
+  const closure = { status: 'closed', closeNote: 'Rail fitted' };
+  server.seed([edited(action, { ...closure, updatedAt: new Date().toISOString() })]);
+  await openApp({ server, ...stored });
+
+  await press('Sync: 1 conflict to review');
+  await press('Compare');
+  await press('Restore my version');
+  const onServer = () => server.store.content(server.user, inspection.id).actions;
+  await waitFor(() => expect(onServer()).toMatchObject([{ ...mine, ...closure }]));
 });
 
 test('a photo that has used its retries shows the Retry badge, which uploads it', async () => {

@@ -1,5 +1,6 @@
 import { parseInput, Problem } from '@toeboard/core/problems.js';
 import cookieParser from 'cookie-parser';
+import { omitBy } from 'es-toolkit';
 import { Router } from 'express';
 import { authenticate } from '../logic/sessions.js';
 import { readJson, readUpload } from './bodies.js';
@@ -33,12 +34,15 @@ function parseParams(schema, params) {
   return parsed.data;
 }
 
+/** `?status=` asks for no status in particular. */
+const withoutBlanks = (query) => omitBy(query, (value) => value === '');
+
 async function answer(services, route, req, res) {
   // A body is read only once its sender has been let in.
   const user = await admit(services, route.access, req);
   res.locals.userId = user?.id;
   const params = route.params && parseParams(route.params, req.params);
-  const query = route.query && parseInput(route.query, req.query);
+  const query = route.query && parseInput(route.query, withoutBlanks(req.query));
   if (route.upload) await readUpload(req, res, route.upload);
   else if (route.body) await readJson(req, res);
   const body = route.body && parseInput(route.body, req.body ?? {});

@@ -1,6 +1,5 @@
 import { instant } from '@toeboard/core/fields.js';
 import { pushSchema } from '@toeboard/core/sync/wire.js';
-import { z } from 'zod';
 import { dismissConflictCopy } from '../logic/conflictCopies.js';
 import { pullRecords } from '../logic/pull.js';
 import { pushRecords } from '../logic/push.js';
@@ -21,7 +20,7 @@ export const SYNC_ROUTES = [
     path: '/sync',
     summary: 'Pull the working set, or what has changed since a cursor',
     access: 'user',
-    query: pagedQuery({ since: instant().or(z.literal('')), began: instant() }),
+    query: pagedQuery({ since: instant(), began: instant() }),
     handle: ({ services, user, query }) => pullRecords(services, user, query),
   },
   {

@@ -47,7 +47,7 @@ async function readPage(trx, user, cursor) {
     records,
     conflicts: [],
     next: `/sync?${new URLSearchParams(onward)}`,
-    since: since || null,
+    since: since ?? null,
   };
 }
 
@@ -60,7 +60,7 @@ export function pullRecords({ db, clock }, { id: userId }, cursor) {
   return inSnapshot(db, async (trx) => {
     // Read again here, or a change of access could fall between the sign-in check and the cursor.
     const user = await findUser(trx, userId);
-    const lastSeen = cursor.since || cursor.began;
+    const lastSeen = cursor.since ?? cursor.began;
     const reset = Boolean(lastSeen && user.accessChangedAt) && lastSeen < user.accessChangedAt;
     const page = await readPage(trx, user, reset ? {} : cursor);
     return { ...page, reset, serverTime: clock.now().toISOString() };

@@ -59,11 +59,13 @@ test('each reopening needs its own reason, in the record or in an entry sent wit
   const { record } = await reopen({ reopenReason: 'It came loose.' });
   assert.deepEqual([record.closeNote, record.closedAt, record.closedByName], ['', null, '']);
 
-  await patchAction(admin, action, CLOSED);
-  assert.equal((await reopen()).status, 'failed');
-  const entry = anEvent(action, { kind: 'reopened', text: 'Loose again.', createdAt: null });
-  await saveEdits(admin, [{ id: action.id, status: 'open' }, entry]);
-  assert.equal((await readAction(admin, action)).status, 'open');
+  for (const kind of ['reopened', 'comment']) {
+    await patchAction(admin, action, CLOSED);
+    assert.equal((await reopen()).status, 'failed');
+    const entry = anEvent(action, { kind, text: 'Loose again.', createdAt: null });
+    await saveEdits(admin, [{ id: action.id, status: 'open' }, entry]);
+    assert.equal((await readAction(admin, action)).status, 'open');
+  }
 });
 
 test('a plain API client and the app leave the same history, with nothing twice', async () => {

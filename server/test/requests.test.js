@@ -23,6 +23,12 @@ test('a body that cannot be read is refused with a reason', async () => {
   await admin.post('/media').type('multipart/form-data; boundary=x').send('--x\r\ncut').expect(422);
 });
 
+test('a filter left blank is no filter', async () => {
+  for (const path of ['/sync?since=', '/actions?status=&assigneeId=', '/inspections?status=']) {
+    await admin.get(path).expect(200);
+  }
+});
+
 test('an address that names nothing is not found', async () => {
   for (const path of ['/nothing', '/groups/12', '/groups/%00', '/groups/%E0%A4%A']) {
     await admin.patch(path, { name: 'West' }).expect(404, /not_found/);
