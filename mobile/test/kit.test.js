@@ -1,13 +1,16 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { calendarDate, email } from '@toeboard/core/fields.js';
-import { invalidField } from '@toeboard/core/problems.js';
+import { invalidField, Problem } from '@toeboard/core/problems.js';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { DateField } from '../components/form/DateField.js';
 import { EmailListField } from '../components/form/EmailListField.js';
+import { Sheet } from '../components/modal/Sheet.js';
 import { Button } from '../components/ui/Button.js';
 import { useZodForm } from '../hooks/useZodForm.js';
+import { paywall, showPaywall } from '../services/paywall.js';
+import { showErrorToast, showToast } from '../services/toast.js';
 import { DARK_COLORS, LIGHT_COLORS } from '../styles/colors.js';
 
 describe.each([
@@ -89,9 +92,33 @@ describe('a form', () => {
     fireEvent.press(screen.getByLabelText('Due: January 7, 2027'));
     if (Platform.OS === 'ios') {
       fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, moment);
+      fireEvent.press(screen.getByText('Done'));
     }
 
     expect(screen.getByText('March 14, 2027')).toBeOnTheScreen();
     await expectSaved({ due: '2027-03-14' });
+  });
+});
+
+describe('an open sheet', () => {
+  const openSheet = () => render(<Sheet visible title="Move the date" onClose={jest.fn()} />);
+
+  test('shows the error of a toast that it covers', () => {
+    openSheet();
+    act(() => showErrorToast(new Error('The device is full.')));
+    act(() => showToast('Backed up'));
+    expect(screen.getByText('The device is full.')).toBeOnTheScreen();
+    expect(screen.queryByText('Backed up')).toBeNull();
+  });
+
+  test('steps aside for the paywall, and comes back', () => {
+    openSheet();
+    act(() => {
+      showPaywall(new Problem('limit_reached'));
+    });
+    expect(screen.queryByText('Move the date')).toBeNull();
+
+    act(() => paywall.getState().close(false));
+    expect(screen.getByText('Move the date')).toBeOnTheScreen();
   });
 });

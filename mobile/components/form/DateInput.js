@@ -17,20 +17,20 @@ const noonOn = (date) => (date ? parseISO(`${date}T12:00`) : undefined);
 /** Picks a calendar date. `value`, `min` and `max` are `YYYY-MM-DD`, or null. */
 export function DateInput({ label, value, onChange, min, max, clearable, invalid }) {
   const sheet = useDisclosure();
-
-  function pick(moment) {
-    sheet.close();
-    onChange(dateIn(moment));
-  }
-
   const calendar = {
     mode: 'date',
     value: noonOn(value) ?? new Date(),
     minimumDate: noonOn(min),
     maximumDate: noonOn(max),
-    onValueChange: (_event, moment) => pick(moment),
+    // iOS also reports each turn of its month and year wheels, so a change leaves the sheet open.
+    onValueChange: (_event, moment) => onChange(dateIn(moment)),
   };
   const open = Platform.OS === 'android' ? () => DateTimePickerAndroid.open(calendar) : sheet.open;
+
+  function takeShownDate() {
+    sheet.close();
+    onChange(dateIn(calendar.value));
+  }
 
   return (
     <Row gap="xs">
@@ -50,7 +50,7 @@ export function DateInput({ label, value, onChange, min, max, clearable, invalid
         visible={sheet.visible}
         title={label}
         onClose={sheet.close}
-        footer={<Button title="Done" onPress={() => pick(calendar.value)} />}
+        footer={<Button title="Done" onPress={takeShownDate} />}
       >
         <DateTimePicker {...calendar} display="inline" />
       </Sheet>

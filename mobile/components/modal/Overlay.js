@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { paywall } from '../../services/paywall.js';
 import { RADIUS, SPACE } from '../../styles/scales.js';
 import { themedStyles } from '../../styles/theme.js';
 
@@ -11,16 +13,20 @@ const RISE = { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== 'web'
  * A panel over the dimmed screen, at its foot or `centered`. It closes without an animation,
  * because iOS cannot present a dialog or a picker while another modal is still leaving.
  */
-export function Overlay({ label, centered, onClose, children }) {
+export function Overlay({ label, centered, isPaywall, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(SPACE.xl));
+  const isPaywallUp = useStore(paywall, Boolean);
 
   useEffect(() => {
     const rise = Animated.timing(translateY, RISE);
     rise.start();
     return rise.stop;
   }, [translateY]);
+
+  // iOS cannot present the paywall over a modal that does not hold it, so this one steps aside.
+  if (isPaywallUp && !isPaywall) return null;
 
   return (
     <Modal

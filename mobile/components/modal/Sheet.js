@@ -7,15 +7,16 @@ import { Stack } from '../ui/Stack.js';
 import { Text } from '../ui/Text.js';
 import { ConfirmHost } from './ConfirmHost.js';
 import { Overlay } from './Overlay.js';
+import { SheetFailure } from './SheetFailure.js';
 
 /** A short task at the foot of a phone, or in the middle of a wide screen. */
-export function Sheet({ visible, title, onClose, footer, scroll = true, children }) {
+export function Sheet({ visible, title, onClose, footer, scroll = true, children, ...overlay }) {
   const isWide = useIsWide();
   if (!visible) return null;
 
   const body = <Stack style={styles.body}>{children}</Stack>;
   return (
-    <Overlay label={title} centered={isWide} onClose={onClose}>
+    <Overlay {...overlay} label={title} centered={isWide} onClose={onClose}>
       <Row style={styles.header}>
         <Text variant="heading" numberOfLines={3} style={[layout.fill, styles.title]}>
           {title}
@@ -23,6 +24,7 @@ export function Sheet({ visible, title, onClose, footer, scroll = true, children
         <IconButton icon="close" label="Close" size={26} onPress={onClose} />
       </Row>
       {scroll ? <ScrollView keyboardShouldPersistTaps="handled">{body}</ScrollView> : body}
+      <SheetFailure style={styles.footer} />
       {footer && <Stack style={styles.footer}>{footer}</Stack>}
       <ConfirmHost />
     </Overlay>

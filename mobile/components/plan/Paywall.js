@@ -23,6 +23,7 @@ export function Paywall() {
   return (
     <Sheet
       visible
+      isPaywall
       title={isOffline ? refusal.message : TITLES[refusal.code]}
       onClose={giveUp}
       footer={

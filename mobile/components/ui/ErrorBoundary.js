@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component } from 'react';
 import { EmptyState } from './EmptyState.js';
 import { Page } from './Page.js';
@@ -8,6 +9,10 @@ export class ErrorBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { hasFailed: true };
+  }
+
+  componentDidCatch() {
+    hideSplashScreen();
   }
 
   recover = () => {
