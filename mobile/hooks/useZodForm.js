@@ -20,8 +20,8 @@ function showRefusal(form, error) {
  *   else in `FormError`.
  * - `leadsTo(name)` gives the props of a text field whose return key moves on to that one.
  */
-export function useZodForm(schema, defaultValues) {
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+export function useZodForm(schema, defaultValues, options) {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues, ...options });
 
   const submit = (save) =>
     form.handleSubmit(async (values) => {

@@ -51,17 +51,19 @@ test('a new group shows in the list', async () => {
   await expectText('East');
 });
 
-test('a time zone is found by one of its cities', async () => {
+test("a time zone is found by a city, and saving it keeps a colleague's change of name", async () => {
   const server = createMemoryServer();
   server.routes['PATCH /company'] = ({ body }) => Object.assign(server.company, body);
   await openApp({ server, path: 'admin/company' });
+  server.company.name = 'Renamed Safety';
 
   await press('Time zone: UTC');
   await fill({ Search: 'houston' });
   await press(/Central Time/, 'radio');
+  await screen.findByDisplayValue('Renamed Safety');
   await press('Save');
   await expectText('Company settings saved');
-  expect(server.company.timeZone).toBe('America/Chicago');
+  expect(server.company).toMatchObject({ name: 'Renamed Safety', timeZone: 'America/Chicago' });
 });
 
 test('a free company can write and preview a letter, and meets the paywall on saving', async () => {

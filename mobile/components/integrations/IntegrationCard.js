@@ -48,6 +48,9 @@ export function IntegrationCard({ integration }) {
         </Text>
         <Badge {...INTEGRATION_STATUSES[status]} />
       </Row>
+      <Text selectable variant="detail" color="muted">
+        {address}
+      </Text>
       {status === 'error' && (
         <Notice
           tone="danger"
@@ -55,7 +58,7 @@ export function IntegrationCard({ integration }) {
           message="Once that is fixed, send a test. Any waiting reports will follow."
         />
       )}
-      <ValueRow label={PROVIDERS[provider]} value={address} />
+      <ValueRow label="Sent by" value={PROVIDERS[provider]} />
       <ValueRow {...describeCoverage(integration, groups)} />
       <ValueRow label="Reports" value={countReports(integration) || 'None yet'} />
       {secret && <SigningSecret secret={secret} />}

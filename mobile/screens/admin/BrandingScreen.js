@@ -13,8 +13,7 @@ import { Stack } from '../../components/ui/Stack.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useSaveBranding } from '../../hooks/useBranding.js';
 import { useCurrentPlan } from '../../hooks/useCurrentPlan.js';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
-import { useZodForm } from '../../hooks/useZodForm.js';
+import { useSettingsForm } from '../../hooks/useSettingsForm.js';
 import { showToast } from '../../services/toast.js';
 import { optionsOf } from '../../utils/optionsOf.js';
 
@@ -27,17 +26,12 @@ export function BrandingScreen() {
   const isFree = useCurrentPlan() === 'free';
   const saveBranding = useSaveBranding();
   const [view, setView] = useState('edit');
-  const form = useZodForm(brandingSchema, {
-    logoSha256,
-    coverLetterTemplate: coverLetterTemplate || standardLetter(),
-  });
-  useLeaveGuard(form.formState.isDirty);
+  const stored = { logoSha256, coverLetterTemplate: coverLetterTemplate || standardLetter() };
 
-  const save = form.submit(async (values) => {
+  const { form, save } = useSettingsForm(brandingSchema, stored, async (values) => {
     // Left as it is, the standard letter is not stored, so that it still adapts to each visit.
     const isStandard = values.coverLetterTemplate === standardLetter();
     await saveBranding.mutateAsync(isStandard ? { ...values, coverLetterTemplate: '' } : values);
-    form.reset(values);
     showToast('Branding saved');
   });
 

@@ -7,8 +7,7 @@ import { Button } from '../../components/ui/Button.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useSaveCompany } from '../../hooks/useCompany.js';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
-import { useZodForm } from '../../hooks/useZodForm.js';
+import { useSettingsForm } from '../../hooks/useSettingsForm.js';
 import { showToast } from '../../services/toast.js';
 import { timeZoneOptions } from '../../utils/timeZones.js';
 
@@ -16,11 +15,8 @@ export function CompanyScreen() {
   const { name, timeZone } = useAccount().company;
   const saveCompany = useSaveCompany();
   const zones = useMemo(() => timeZoneOptions(timeZone), [timeZone]);
-  const form = useZodForm(companySchema, { name, timeZone });
-  useLeaveGuard(form.formState.isDirty);
-  const save = form.submit(async (values) => {
+  const { form, save } = useSettingsForm(companySchema, { name, timeZone }, async (values) => {
     await saveCompany.mutateAsync(values);
-    form.reset(values);
     showToast('Company settings saved');
   });
 
