@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { BOUNDS } from './bounds.js';
+import { formatCount } from './words.js';
 
 // PostgreSQL and Word refuse these, and UTF-8 cannot carry a lone surrogate. Stripping them here
 // means that the phone and the server seal the same bytes.
 const UNPRINTABLE = /(?![\t\n])[\p{Cc}\p{Cs}\uFFFE\uFFFF]/gu;
 const stripUnprintable = (value) => value.replace(UNPRINTABLE, '');
 const joinLines = (value) => value.replace(/[\t\n]+/g, ' ');
-const tooLong = (max) => `Use at most ${max.toLocaleString('en-US')} characters`;
+const tooLong = (max) => `Use at most ${formatCount(max)} characters`;
 const IN_UTC = /\.\d{3}Z$/;
 const BAD_EMAIL = 'Enter a valid email address';
 

@@ -19,7 +19,7 @@ import { closeSchema, commentSchema, reopenSchema, sendBackSchema } from './sche
  * @property {() => string} newId
  */
 
-export const CORRECTED_ON_SITE = 'Corrected on site.';
+const CORRECTED_ON_SITE = 'Corrected on site.';
 export const VERIFIED = 'The reported fix was verified.';
 
 // A millisecond apart, so that they keep their order wherever they are sorted.

@@ -42,3 +42,6 @@ export const DARK_PALETTE = {
   danger: '#FF9090',
   dangerTint: '#451E22',
 };
+
+/** The colors that carry a meaning. Each has a tint to stand on. */
+export const TONES = ['primary', 'success', 'neutral', 'warning', 'serious', 'danger'];

@@ -4,6 +4,7 @@ import { html } from '../html.js';
 
 const SVG = 'http://www.w3.org/2000/svg';
 const PEN = html`fill="none" stroke-linecap="round" stroke-linejoin="round"`;
+const OVER_PHOTO = { width: '100%', height: '100%', lineWidth: 3 };
 
 const viewBoxOf = ({ width, height }) => `0 0 ${width} ${height}`;
 
@@ -20,9 +21,10 @@ export const signatureSvg = ({ name, svgPath }) =>
 /**
  * A photo's marks, to lay over it. The line is edged in white so that it shows on any ground and
  * in grey.
- * @param {{ width: number | string, height: number | string, lineWidth: number }} size In pixels.
+ * @param {{ width: number | string, height: number | string, lineWidth: number }} [size] In pixels.
+ *   Left out, the marks fill their parent in a page.
  */
-export function marksSvg(marks, { width, height, lineWidth }) {
+export function marksSvg(marks, { width, height, lineWidth } = OVER_PHOTO) {
   const line = (color, thickness) =>
     html` <path
       d="${marks}"

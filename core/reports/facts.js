@@ -1,6 +1,11 @@
 import { tzName } from '@date-fns/tz';
 import { dateIn, formatLongDate, formatMoment, formatTime } from '../dates.js';
 import { formatScore } from '../inspections/score.js';
+import { shortened } from '../words.js';
+
+const FOOTER_SITE_LENGTH = 45;
+
+export const footerSiteOf = ({ siteName }) => shortened(siteName, FOOTER_SITE_LENGTH);
 
 /** @typedef {{ label: string, value: string, tone?: string }} Fact */
 

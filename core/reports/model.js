@@ -6,16 +6,14 @@ import { formatSeal, sealOf, validSignatures } from '../inspections/seal.js';
 import { sectionsOf } from '../inspections/sections.js';
 import { isFinished } from '../inspections/status.js';
 import { summarizeInspection } from '../inspections/summary.js';
-import { shortened } from '../words.js';
 import { brandingOf } from './branding.js';
 import { fillLetter, standardLetter } from './coverLetter.js';
-import { factsOf, formatSigningTime } from './facts.js';
+import { factsOf, footerSiteOf, formatSigningTime } from './facts.js';
 import { citationOf, describeFindings } from './findings.js';
 import { explainScore, figuresOf, sectionScoresOf } from './scoring.js';
 import { REPORT_TEMPLATES, STANDARD_TEMPLATE } from './templates.js';
 
 const NOT_CHECKED = { label: 'Not checked', tone: 'warning' };
-const FOOTER_SITE_LENGTH = 45;
 const FOOTER_SEAL_DIGITS = 12;
 
 function answersBySection({ responses }, sections) {
@@ -103,7 +101,7 @@ export function buildReport({
     scoring: explainScore(content, checklist.items),
     seal: formatSeal(seal),
     footer: [
-      shortened(inspection.siteName, FOOTER_SITE_LENGTH),
+      footerSiteOf(inspection),
       longDate,
       `Seal ${formatSeal(seal, FOOTER_SEAL_DIGITS)}`,
     ].join(' · '),

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { MARK_SVG } from '@toeboard/core/brand/mark.js';
+import { MARK_URL } from '@toeboard/core/brand/mark.js';
 import { MARK_IMAGE } from '@toeboard/core/reports/branding.js';
 import { reportHtml } from '@toeboard/core/reports/html/report.js';
 import { buildReport, imagesOf } from '@toeboard/core/reports/model.js';
@@ -13,7 +13,6 @@ import { usePreviousVisit } from './usePreviousVisit.js';
 import { useServices } from './useServices.js';
 import { useWorkspace } from './useWorkspace.js';
 
-const MARK_URL = `data:image/svg+xml,${encodeURIComponent(MARK_SVG)}`;
 const WHILE_OPEN = { staleTime: Infinity, gcTime: 0 };
 
 /** Tells the server of this opening, once however often the report is drawn again. */

@@ -5,7 +5,7 @@ import { pick } from 'es-toolkit';
 
 const inState = (record, syncState, syncError = null) => ({ ...record, syncState, syncError });
 
-export const isUnsent = (row) => row.record.syncState !== 'synced';
+const isUnsent = (row) => row.record.syncState !== 'synced';
 
 /** What the server is last known to hold: null if it never had the record. */
 export const serverRecordOf = (row) => (isUnsent(row) ? row.serverRecord : row.record);

@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { TONES } from '@toeboard/core/brand/palette.js';
 import { calendarDate, email } from '@toeboard/core/fields.js';
 import { invalidField, Problem } from '@toeboard/core/problems.js';
 import { Platform } from 'react-native';
@@ -17,8 +18,6 @@ describe.each([
   ['light', LIGHT_COLORS],
   ['dark', DARK_COLORS],
 ])('the %s theme', (_name, colors) => {
-  const TONES = ['primary', 'success', 'neutral', 'warning', 'serious', 'danger'];
-
   function luminance(name) {
     const [red, green, blue] = colors[name].match(/\w\w/g).map((hex) => {
       const share = parseInt(hex, 16) / 255;

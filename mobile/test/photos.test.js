@@ -1,7 +1,6 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
-import { AppState } from 'react-native';
 import { App } from '../App.js';
 import { anImageFile, cameraPermission, imageIn, takePictureAsync } from './support/images.js';
 import { expectText, fill, press } from './support/openApp.js';
@@ -126,16 +125,15 @@ test('when the app is ended behind the picker, the note and the pick both surviv
 });
 
 test('a denied camera leads to Settings, and opens once it has been allowed there', async () => {
-  await openEditor();
+  const { services } = await openEditor();
   cameraPermission.mockResolvedValueOnce({ granted: false });
-  AppState.addEventListener.mockClear();
 
   await press('Camera');
   await expectText('Camera access is off');
   await press('Open settings');
   expect(openSettings).toHaveBeenCalled();
 
-  for (const [, onChange] of AppState.addEventListener.mock.calls) onChange('active');
+  services.appState.comeToForeground();
   await press('Take photo');
   await expectText('1 photo');
 });

@@ -7,7 +7,7 @@ import { findCompany, updateCompany } from '../data/companies.js';
 import { findMedia } from '../data/media.js';
 
 /** A company as the API gives it, with the plan that it is on at `now`. */
-export const presentCompany = (company, now) => ({
+const presentCompany = (company, now) => ({
   ...pick(company, [
     'id',
     'name',

@@ -1,8 +1,7 @@
-import { MARK_SVG } from '@toeboard/core/brand/mark.js';
+import { MARK_URL } from '@toeboard/core/brand/mark.js';
 import { html, trusted } from '@toeboard/core/html.js';
 import { PAGE_STYLES } from './styles.js';
 
-const MARK_URL = `data:image/svg+xml,${encodeURIComponent(MARK_SVG)}`;
 const STYLE_SHEET = trusted(`<style>${PAGE_STYLES}</style>`);
 
 /** A whole page in one request, with no script. @returns {string} */

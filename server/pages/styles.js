@@ -1,6 +1,4 @@
-import { DARK_PALETTE, PALETTE } from '@toeboard/core/brand/palette.js';
-
-const TONES = ['primary', 'success', 'neutral', 'warning', 'serious', 'danger'];
+import { DARK_PALETTE, PALETTE, TONES } from '@toeboard/core/brand/palette.js';
 
 const variablesOf = (palette) =>
   Object.entries(palette)

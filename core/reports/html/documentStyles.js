@@ -1,9 +1,8 @@
-import { PALETTE } from '../../brand/palette.js';
+import { PALETTE, TONES } from '../../brand/palette.js';
 
 const { text, muted, line, page, card, primary, neutralTint } = PALETTE;
 
 const FONTS = "-apple-system, 'Segoe UI', Inter, Roboto, 'Helvetica Neue', Arial, sans-serif";
-const TONES = ['primary', 'success', 'neutral', 'warning', 'serious', 'danger'];
 const FOOTER = `margin: 0.2in 0 0.35in; border-top: 1px solid ${line}; font: 8pt ${FONTS}; color: ${muted}; white-space: nowrap;`;
 
 /** Where a document is read on a phone, and not on paper. */

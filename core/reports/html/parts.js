@@ -89,13 +89,11 @@ export function table({ headings, widths, rows }) {
   </table>`;
 }
 
-const OVER_PHOTO = { width: '100%', height: '100%', lineWidth: 3 };
-
 /** A photo, whole and upright, under its marks. */
 export function photo({ image, description, caption, marks }, imageUrl) {
   const url = imageUrl(image);
   const picture = url
-    ? [html`<img src="${url}" alt="${description}" />`, marks && marksSvg(marks, OVER_PHOTO)]
+    ? [html`<img src="${url}" alt="${description}" />`, marks && marksSvg(marks)]
     : html`<p class="absent neutral">This photo is not on this device.</p>`;
   return html`<figure>
     <div class="picture">${picture}</div>

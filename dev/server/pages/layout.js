@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { MARK_SVG } from '@toeboard/core/brand/mark.js';
+import { MARK_SVG, MARK_URL } from '@toeboard/core/brand/mark.js';
 import { PALETTE } from '@toeboard/core/brand/palette.js';
 import { html, trusted } from '@toeboard/core/html.js';
 
@@ -14,7 +14,7 @@ export const devPage = (title, content) =>
         <head>
           <meta charset="utf-8" />
           <meta name="viewport" content="width=device-width, initial-scale=1" />
-          <link rel="icon" href="data:image/svg+xml,${encodeURIComponent(MARK_SVG)}" />
+          <link rel="icon" href="${MARK_URL}" />
           <title>${title} · Toeboard dev</title>
           <style>
             ${STYLES}

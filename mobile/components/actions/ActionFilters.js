@@ -1,6 +1,7 @@
 import { UNASSIGNED } from '@toeboard/core/actions/lists.js';
 import { ACTION_STATUSES } from '@toeboard/core/actions/status.js';
 import { BOUNDS } from '@toeboard/core/bounds.js';
+import { formatCount } from '@toeboard/core/words.js';
 import { sortBy, uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +16,7 @@ import { SegmentedControl } from '../ui/SegmentedControl.js';
 import { LIST_PANE_WIDTH } from './ActionPanes.js';
 import { DueFilter } from './DueFilter.js';
 
-const withCount = (label, count) => `${label} ${count.toLocaleString('en-US')}`;
+const withCount = (label, count) => `${label} ${formatCount(count)}`;
 
 const sitesOf = (actions) =>
   sortBy(

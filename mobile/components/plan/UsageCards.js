@@ -1,6 +1,6 @@
 import { countersPer, FREE_LIMITS } from '@toeboard/core/plans/limits.js';
 import { formatMonth } from '@toeboard/core/plans/months.js';
-import { counted } from '@toeboard/core/words.js';
+import { counted, formatCount } from '@toeboard/core/words.js';
 import { Card } from '../ui/Card.js';
 import { ListRow } from '../ui/ListRow.js';
 import { Stack } from '../ui/Stack.js';
@@ -35,7 +35,7 @@ export function UsageCards({ standing: { plan, month, usage, resetsAt, earlierMo
             <ResetLine resetsAt={resetsAt} />
           </Stack>
         ) : (
-          rowsOf(MONTHLY, (counter) => usage[counter].toLocaleString('en-US'))
+          rowsOf(MONTHLY, (counter) => formatCount(usage[counter]))
         )}
       </Card>
       {isFree && (

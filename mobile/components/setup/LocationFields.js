@@ -1,3 +1,4 @@
+import { formatCount } from '@toeboard/core/words.js';
 import { useWatch } from 'react-hook-form';
 import { openAppSettings } from '../../services/links';
 import { formatCoordinate } from '../../utils/coordinates.js';
@@ -31,7 +32,7 @@ function FoundNotice({ control, fix }) {
   const shown = useWatch({ control, name: ['lat', 'lng'] });
   if (shown.join() !== [fix.lat, fix.lng].map(formatCoordinate).join()) return null;
   const feet = Math.ceil(fix.accuracy * FEET_PER_METER);
-  const within = feet > 0 ? `, within ${feet.toLocaleString('en-US')} ft` : '';
+  const within = feet > 0 ? `, within ${formatCount(feet)} ft` : '';
   return <Notice tone="success" title={`Located by GPS${within}`} />;
 }
 

@@ -11,7 +11,6 @@ import { compact } from 'es-toolkit';
 import { replyForm } from './replyForm.js';
 
 const REPORTED_FIXED = { label: 'Reported fixed', tone: 'primary' };
-const OVER_PHOTO = { width: '100%', height: '100%', lineWidth: 3 };
 
 const isUploaded = ({ remoteKey }) => Boolean(remoteKey);
 
@@ -21,7 +20,7 @@ const photo = ({ sha256, marks, caption }, label, base) =>
     <a class="frame" href="${base}/photos/${sha256}"
       ><span>
         <img src="${base}/photos/${sha256}" alt="${label}: ${caption || 'photo'}" loading="lazy" />
-        ${marks && marksSvg(marks, OVER_PHOTO)}
+        ${marks && marksSvg(marks)}
       </span></a
     >
     ${caption && html`<p class="muted">${caption}</p>`}

@@ -8,12 +8,10 @@ import {
 } from '@toeboard/core/actions/status.js';
 import { calendarDaysBetween, dateIn, formatDate, formatLongDate } from '@toeboard/core/dates.js';
 import { listFindings } from '@toeboard/core/inspections/findings.js';
-import { formatSigningTime } from '@toeboard/core/reports/facts.js';
+import { footerSiteOf, formatSigningTime } from '@toeboard/core/reports/facts.js';
 import { describeFindings } from '@toeboard/core/reports/findings.js';
-import { counted, shortened } from '@toeboard/core/words.js';
+import { counted } from '@toeboard/core/words.js';
 import { compact, groupBy, uniq, zipWith } from 'es-toolkit';
-
-const FOOTER_SITE_LENGTH = 45;
 
 const hasItsFile = ({ sha256, remoteKey }) => !sha256 || Boolean(remoteKey);
 
@@ -110,6 +108,6 @@ export function buildCloseOut({ content, checklist, people, branding, timeZone, 
     ],
     findings,
     images: uniq([branding.logo, ...photos.map(({ sha256 }) => sha256)]),
-    footer: `${shortened(inspection.siteName, FOOTER_SITE_LENGTH)} · Close-out as of ${printedOn}`,
+    footer: `${footerSiteOf(inspection)} · Close-out as of ${printedOn}`,
   };
 }
