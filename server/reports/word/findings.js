@@ -6,6 +6,7 @@ import {
   lines,
   grid,
   heading,
+  isLong,
   link,
   note,
   paragraph,
@@ -37,7 +38,7 @@ function finding({ title, badges, question, citation, details, photos }, picture
       ],
       {
         style: 'Detail',
-        keepNext: hasPhotos || index < details.length - 1,
+        keepNext: !isLong(text) && (hasPhotos || index < details.length - 1),
       },
     );
   return [

@@ -73,7 +73,7 @@ export function picture({ bytes, format, width, height }, box, description) {
 
 /**
  * A table across the page, with no lines of its own. A page break splits a row only where a cell
- * says that it `isLong`.
+ * says that it `maySplit`.
  * @param {number[]} widths Percents.
  * @param {import('docx').ITableCellOptions[][]} rows
  */
@@ -84,7 +84,7 @@ export function grid(widths, rows, { hasHeader = false, margins = CELL_MARGINS }
   const row = (cells, index) =>
     new TableRow({
       children: cells.map(cell),
-      cantSplit: !cells.some(({ isLong }) => isLong),
+      cantSplit: !cells.some(({ maySplit }) => maySplit),
       ...(hasHeader && index === 0 && { tableHeader: true }),
     });
   return new Table({
@@ -97,8 +97,10 @@ export function grid(widths, rows, { hasHeader = false, margins = CELL_MARGINS }
   });
 }
 
-// Word cuts off a row that may not split and is taller than the page.
 const LONGEST_UNSPLIT_TEXT = 600;
+
+/** Such text must be free to run over pages, or it is cut off or leaves a page nearly empty. */
+export const isLong = (text) => text.length > LONGEST_UNSPLIT_TEXT;
 
 /** A table of data, whose heading row repeats on each page. */
 export function table({ headings, widths, rows }) {
@@ -109,7 +111,7 @@ export function table({ headings, widths, rows }) {
   });
   const cell = (content) => ({
     children: [paragraph(content, { style: 'Cell' })],
-    isLong: content.length > LONGEST_UNSPLIT_TEXT,
+    maySplit: isLong(content),
     ...UNDERLINED,
   });
   return grid(widths, [headings.map(head), ...rows.map((row) => row.map(cell))], {
