@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { email, line, orEmpty, paragraphs, required } from '../fields.js';
+import { contactAddressOf } from '../inspections/contact.js';
 
 export const FIX_LINK_DAYS = 90;
 
@@ -34,7 +35,7 @@ export const fixReplySchema = z.object({
  * @param {import('../inspections/content.js').InspectionContent} content
  */
 export function actionsCoveredBy({ role, email }, { inspection, actions }) {
-  if (role === 'contact') return inspection.contactEmail === email ? actions : [];
+  if (role === 'contact') return contactAddressOf(inspection) === email ? actions : [];
   return actions.filter((action) => action.responsibleEmail === email);
 }
 
@@ -46,7 +47,11 @@ export function linkHoldersOf({ inspection, actions }) {
     email: action.responsibleEmail,
     name: action.responsibleParty,
   }));
-  const contact = { role: 'contact', email: inspection.contactEmail, name: inspection.contactName };
+  const contact = {
+    role: 'contact',
+    email: contactAddressOf(inspection),
+    name: inspection.contactName,
+  };
   return [contact, ...parties].filter((holder) => holder.email);
 }
 

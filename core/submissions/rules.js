@@ -1,3 +1,4 @@
+import { contactAddressOf } from '../inspections/contact.js';
 import { listFindings } from '../inspections/findings.js';
 import { sealOf, validSignatures } from '../inspections/seal.js';
 import { isFinished } from '../inspections/status.js';
@@ -46,8 +47,8 @@ export function checkPhotosUploaded(content, items) {
   throw new Problem('photos_pending', { message, ids });
 }
 
-export const recipientsOf = ({ kind, recipients }, { contactEmail }) =>
-  kind === 'courtesy' ? [contactEmail] : recipients;
+export const recipientsOf = ({ kind, recipients }, inspection) =>
+  kind === 'courtesy' ? [contactAddressOf(inspection)] : recipients;
 
 /** Only the first full submission changes the inspection: it makes it submitted. */
 export const submitsInspection = ({ kind }, { submittedAt }) => kind === 'full' && !submittedAt;

@@ -39,4 +39,6 @@ export const submissionSchema = sendChoicesSchema.safeExtend({
 /** Sends a failed mail again, to a corrected address if one is given. */
 export const redeliverySchema = z.object({ email: email().optional() });
 
+export const contactEmailSchema = z.object({ contactEmail: email() });
+
 export const previewSchema = z.object({ id: id() });

@@ -9,6 +9,7 @@ const AT_FIRST = {
     previewCount: 0,
     submittedAt: null,
     archivedAt: null,
+    correctedContactEmail: '',
     score: null,
     itemCount: 0,
     answeredCount: 0,

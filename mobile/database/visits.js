@@ -5,6 +5,7 @@ export const listLastVisits = (sql) =>
   sql.all(
     `SELECT data ->> 'siteName' AS siteName, data ->> 'client' AS client,
        data ->> 'contactName' AS contactName, data ->> 'contactEmail' AS contactEmail,
+       data ->> 'correctedContactEmail' AS correctedContactEmail,
        data ->> 'groupId' AS groupId, data ->> 'checklistId' AS checklistId,
        max(started_at) AS startedAt
      FROM records WHERE user_id = $user AND type = 'inspection' AND live

@@ -53,13 +53,13 @@ export function useAddPhotos() {
   return { addPhotos, error };
 }
 
-/** How many of an owner's photos are still being resized, and not yet among `photos`. */
-export function useArrivingPhotoCount(ownerId, photos) {
+/** An owner's `{ id, uri }` that are still being resized, and not yet among `photos`. */
+export function useArrivingPhotos(ownerId, photos) {
   const arriving = useMutationState({
     filters: { mutationKey, status: 'pending' },
     select: ({ state }) => state.variables,
   });
   return arriving.filter(
     (one) => one.ownerId === ownerId && !photos.some(({ id }) => id === one.id),
-  ).length;
+  );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../constants/routes.js';
-import { useArrivingPhotoCount } from './useAddPhotos.js';
+import { useArrivingPhotos } from './useAddPhotos.js';
 import { useGallery } from './useGallery.js';
 
 /** The ways to add a photo of an action's fix, each with its `title`, `icon` and `onPress`. */
@@ -14,7 +14,7 @@ export function useCloseOutPhotos({ id: actionId, events }) {
       { title: 'Camera', icon: 'camera-outline', onPress: openCamera },
       { title: 'Gallery', icon: 'images-outline', onPress: gallery.pick },
     ],
-    arrivingCount: useArrivingPhotoCount(actionId, events),
+    arrivingCount: useArrivingPhotos(actionId, events).length,
     error: gallery.error,
   };
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { observationSchema } from '@toeboard/core/records/schemas.js';
 import { useEffect, useEffectEvent } from 'react';
-import { useArrivingPhotoCount } from './useAddPhotos.js';
+import { useArrivingPhotos } from './useAddPhotos.js';
 import { useAutosave } from './useAutosave.js';
 import { useLeaveGuard } from './useLeaveGuard.js';
 import { useRecords } from './useRecords.js';
@@ -20,7 +20,7 @@ export function useObservationDraft({ inspectionId, observationId, finding }) {
   const { observation, item, photos, action } = finding;
   const navigation = useNavigation();
   const { remove } = useRecords();
-  const arrivingCount = useArrivingPhotoCount(observationId, photos);
+  const arrivingCount = useArrivingPhotos(observationId, photos).length;
   const start = { inspectionId, itemId: item?.id, recommendation: item?.recommendation };
   const draft = useAutosave(
     observation ?? { type: 'observation', id: observationId, ...observationSchema.parse(start) },

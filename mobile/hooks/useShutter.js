@@ -5,7 +5,7 @@ import { showToast } from '../services/toast.js';
 import { useServices } from './useServices.js';
 
 /**
- * Works a CameraView. `attempt` is its key: after a failed shot it starts afresh, which frees a
+ * Works a LiveCamera. `attempt` is its key: after a failed shot it starts afresh, which frees a
  * camera that has hung.
  * @returns {{ state: 'starting' | 'ready' | 'taking' | 'unavailable' }}
  */
@@ -33,7 +33,6 @@ export function useShutter(cameraRef, onPicture) {
   }
 
   const events = {
-    // A browser calls its camera ready even after it has failed to start.
     onCameraReady: () => setState((now) => (now === 'starting' ? 'ready' : now)),
     onMountError: () => setState('unavailable'),
   };

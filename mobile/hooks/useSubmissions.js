@@ -3,6 +3,7 @@ import { REPORT_FORMATS } from '@toeboard/core/reports/formats.js';
 import { shareFile } from '../services/sharing';
 import { showErrorToast } from '../services/toast.js';
 import { useApi } from './useApi.js';
+import { useWorkspace } from './useWorkspace.js';
 
 const KEY = 'submissions';
 const ON_ITS_WAY_MS = 1000;
@@ -28,9 +29,12 @@ export function useSubmissions(inspectionId) {
 /** Sends a failed mail again. Its variables may hold a corrected `email`. */
 export function useRedelivery({ id }) {
   const api = useApi();
+  const { sync } = useWorkspace();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (correction) => api.post(`/deliveries/${id}/retry`, correction),
+    // The server may have corrected the site contact's address too.
+    onSuccess: () => void sync.sendWork(),
     onSettled: () => queryClient.invalidateQueries({ queryKey: [KEY] }),
   });
 }

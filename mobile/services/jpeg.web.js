@@ -3,10 +3,10 @@ import { JPEG_QUALITY, keptSizeOf } from '../utils/photoSize.js';
 
 // In a browser expo-image-manipulator resamples in JavaScript, which freezes the page. A canvas
 // does the same work natively.
-export async function readAsJpeg(uri) {
+async function resize(uri) {
   const image = new Image();
   image.src = uri;
-  await image.decode().finally(() => URL.revokeObjectURL(uri));
+  await image.decode();
 
   const { width, height } = keptSizeOf(image);
   const canvas = new OffscreenCanvas(width, height);
@@ -20,3 +20,5 @@ export async function readAsJpeg(uri) {
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
   return new Uint8Array(await jpeg.arrayBuffer());
 }
+
+export const readAsJpeg = (uri) => resize(uri).finally(() => URL.revokeObjectURL(uri));

@@ -1,5 +1,6 @@
 import { problemFrom } from '../api/errors.js';
 import { findRows } from '../database/records.js';
+import { forgetSetAside, listSetAside, putAside } from '../database/setAside.js';
 import { applyEdit, writeEdits } from './edits.js';
 import { postRows } from './push.js';
 import { discardRefused, retryRefused } from './refusals.js';
@@ -7,7 +8,7 @@ import { storePulled } from './serverVersions.js';
 
 /** The one write path: edits go to SQLite, and sync sends them on. Free must be online. */
 export function createRecords(context, account, allowance) {
-  const { db, events, clock } = context;
+  const { db, events, clock, services } = context;
   const queued = new Set();
   const currentAuthor = () => ({
     user: account.state.getState().user,
@@ -34,6 +35,23 @@ export function createRecords(context, account, allowance) {
         throw error;
       }
       events.emit('queued');
+    },
+
+    /** Keeps an edit that the plan refuses for now, in case the app ends before it can be saved. */
+    setAside: (edit) => db.write((sql) => putAside(sql, edit)),
+
+    forgetSetAside: (id) => db.write((sql) => forgetSetAside(sql, id)),
+
+    /** Makes unsent work of what was still set aside when the app ended. */
+    async recoverSetAside() {
+      for (const edit of await db.read(listSetAside)) {
+        const recovering = db.write(async (sql) => {
+          await writeEdits(sql, [edit], currentAuthor());
+          await forgetSetAside(sql, edit.id);
+        });
+        // It stays for the next start, and must not keep the app from opening.
+        await recovering.catch(services.log);
+      }
     },
 
     /** Whether an edit of this record is still waiting for its turn at the database. */

@@ -59,5 +59,6 @@ export async function openWorkspace({ services, database, connection, clock }, u
     sends: createSends(context),
     uploads: createUploads(context, photos),
   };
+  await subjects.records.recoverSetAside();
   return { api, billing, db, events, ...subjects, sync: createSync(context, subjects) };
 }

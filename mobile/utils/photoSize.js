@@ -1,4 +1,4 @@
-const LONGEST_SIDE = 2048;
+export const LONGEST_SIDE = 2048;
 
 export const JPEG_QUALITY = 0.8;
 

@@ -87,5 +87,5 @@ export const countActions = (db, user, filter, today) =>
 /** All of a company's actions that are due today or overdue. */
 export const listDueActions = (db, companyId, today) =>
   selectActions(db, { companyId, role: 'admin' }, { dueTo: today })
-    .select('contactEmail')
+    .select('contactEmail', 'correctedContactEmail')
     .whereIn('actions.status', NOT_CLOSED);

@@ -3,10 +3,11 @@ import { returningOne } from './rows.js';
 export const listTimeZones = (db) => db('companies').distinct().pluck('time_zone');
 
 /** The ids of a time zone's companies that have not had their reminders of `date`. */
-export const listUnreminded = (db, timeZone, date) =>
+export const listUnreminded = (db, { timeZone, createdBefore }, date) =>
   db('companies')
     .leftJoin('reminderDays', 'companyId', 'id')
     .where({ timeZone })
+    .where('createdAt', '<', createdBefore)
     .where((query) => query.whereNull('lastDate').orWhere('lastDate', '<', date))
     .pluck('id');
 

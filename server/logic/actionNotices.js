@@ -50,13 +50,15 @@ async function tellAssignees(services, { trx, company, now }, changes, people) {
 }
 
 /** A party's actions that it has not had yet. The site contact's come with the report. */
-function handedTo(holder, change) {
+function handedTo(holder, link, change) {
   if (holder.role !== 'party') return [];
-  const actions = isBeingSubmitted(change)
-    ? change.after.actions.filter((action) => !isClosed(action))
-    : unclosedIn(change)
-        .filter(({ before, after }) => before?.responsibleEmail !== after.responsibleEmail)
-        .map(({ after }) => after);
+  const hasBeenTold = link && !link.failure && !hasLapsed(link, new Date(change.author.now));
+  const actions =
+    isBeingSubmitted(change) && !hasBeenTold
+      ? change.after.actions.filter((action) => !isClosed(action))
+      : unclosedIn(change)
+          .filter(({ before, after }) => before?.responsibleEmail !== after.responsibleEmail)
+          .map(({ after }) => after);
   return actionsCoveredBy(holder, { ...change.after, actions });
 }
 
@@ -70,7 +72,7 @@ function newsFor(holder, link, { after: action, events }) {
 }
 
 function mailsTo(holder, link, change) {
-  const handed = handedTo(holder, change);
+  const handed = handedTo(holder, link, change);
   const covered = actionsCoveredBy(holder, change.after);
   const updates = unclosedIn(change)
     .filter(({ after }) => covered.includes(after) && !handed.includes(after))

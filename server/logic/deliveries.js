@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { BOUNDS } from '@toeboard/core/bounds.js';
+import { contactAddressOf, contactCorrection } from '@toeboard/core/inspections/contact.js';
 import { Problem } from '@toeboard/core/problems.js';
 import { REPORT_FORMATS } from '@toeboard/core/reports/formats.js';
 import { findDelivery, findSubmission, moveDelivery } from '../data/submissions.js';
@@ -39,18 +40,14 @@ export async function mailCarrying(services, submission, { link, closing }) {
   };
 }
 
-async function send(services, delivery) {
-  const { db, config, mailer } = services;
-  const submission = await findSubmission(db, delivery.submissionId);
-  const { inspectionId } = submission;
-  const fixLink = await fixLinkForReport(services, { inspectionId, email: delivery.email });
+async function send(services, delivery, submission, closing) {
+  const { config, mailer } = services;
   const link = downloadLinkFor(config, delivery);
   await mailer.send({
-    ...(await mailCarrying(services, submission, { link, closing: fixLink?.blocks })),
+    ...(await mailCarrying(services, submission, { link, closing })),
     to: delivery.email,
     messageId: messageIdFor(config, delivery.id),
   });
-  await fixLink?.markSent();
 }
 
 /** The job that mails a report to one recipient, and records how that went. */
@@ -58,16 +55,21 @@ export async function mailReport(services, { deliveryId }, { isLastTry }) {
   const { db } = services;
   const delivery = await findDelivery(db, deliveryId);
   if (delivery.state !== 'queued') return;
+  const submission = await findSubmission(db, delivery.submissionId);
+  const { inspectionId } = submission;
+  const fixLink = await fixLinkForReport(services, { inspectionId, email: delivery.email });
 
   try {
-    await send(services, delivery);
+    await send(services, delivery, submission, fixLink?.blocks);
   } catch (error) {
     const reason = explainMailFailure(error);
     const state = isRefusal(error) || isLastTry ? 'failed' : 'queued';
+    if (state === 'failed') await fixLink?.record(reason);
     await moveDelivery(db, delivery, { state, reason });
     if (isRefusal(error)) return;
     throw error;
   }
+  await fixLink?.record();
   await moveDelivery(db, delivery, { state: 'sent', reason: '' });
 }
 
@@ -78,14 +80,16 @@ export const retryDelivery = (services, user, { id, email }) =>
     const delivery = await findDelivery(trx, id);
     if (!delivery) throw new Problem('not_found');
     const { inspectionId } = await findSubmission(trx, delivery.submissionId);
-    const { contactEmail } = await requireInspection(trx, user, inspectionId);
+    const inspection = await requireInspection(trx, user, inspectionId);
 
     const queued = queuedFor(email ?? delivery.email, services.clock.now());
     if (await moveDelivery(trx, { id, state: 'failed' }, queued)) {
       await queueDeliveries(services, trx, [delivery]);
       // A fix link goes only to the site contact, so a mistyped contact is corrected as well.
-      if (delivery.email === contactEmail && queued.email !== contactEmail) {
-        const records = [{ type: 'inspection', id: inspectionId, contactEmail: queued.email }];
+      if (delivery.email === contactAddressOf(inspection) && queued.email !== delivery.email) {
+        const records = [
+          { type: 'inspection', id: inspectionId, ...contactCorrection(inspection, queued.email) },
+        ];
         await writeRecords(services, write, { inspectionId, user, records });
       }
     } else if (queued.email !== delivery.email) {

@@ -1,6 +1,7 @@
 import { nameAndAddress } from '@toeboard/core/actions/details.js';
 import { isSameHolder } from '@toeboard/core/actions/fixLinks.js';
 import { isClosed } from '@toeboard/core/actions/status.js';
+import { contactAddressOf } from '@toeboard/core/inspections/contact.js';
 import { eventIdFor } from '@toeboard/core/records/ids.js';
 import { findFixLink, listFixLinks, updateFixLink } from '../data/fixLinks.js';
 import { findContent } from '../data/records.js';
@@ -60,12 +61,13 @@ export async function mailFixLink(services, { linkId, actionIds, eventId }, { id
 /**
  * The site contact's link, for the mail that carries their report. Null for any other recipient,
  * before submission, with nothing left to fix, and once the link has been revoked.
- * @returns {Promise<{ blocks: object[], markSent: () => Promise<void> } | null>}
+ * @returns {Promise<{ blocks: object[], record: (failure?: string) => Promise<void> } | null>}
  */
 export async function fixLinkForReport(services, { inspectionId, email }) {
   const { db, clock } = services;
   const content = await findContent(db, inspectionId);
-  if (!content?.inspection.submittedAt || content.inspection.contactEmail !== email) return null;
+  if (!content?.inspection.submittedAt || contactAddressOf(content.inspection) !== email)
+    return null;
   const { inspection } = content;
   const holder = { role: 'contact', email, name: inspection.contactName };
   const actions = content.actions.filter((action) => !isClosed(action));
@@ -75,6 +77,7 @@ export async function fixLinkForReport(services, { inspectionId, email }) {
   const link = await grantLink(db, inspection, holder, clock.now());
   return {
     blocks: fixLinkBlocks(actions, await mintFixUrl(services, link)),
-    markSent: () => recordDelivery(services, { link, holder }, { actions, cause: 'report' }),
+    record: (failure) =>
+      recordDelivery(services, { link, holder }, { actions, cause: `report ${email}`, failure }),
   };
 }

@@ -1,7 +1,8 @@
 import { isOverdue } from '@toeboard/core/actions/dueDates.js';
 import { isSameHolder } from '@toeboard/core/actions/fixLinks.js';
 import { needsFixing } from '@toeboard/core/actions/status.js';
-import { dateIn, formatMoment } from '@toeboard/core/dates.js';
+import { dateIn, momentOn } from '@toeboard/core/dates.js';
+import { contactAddressOf } from '@toeboard/core/inspections/contact.js';
 import { CRITICAL } from '@toeboard/core/inspections/severity.js';
 import { groupBy, pick } from 'es-toolkit';
 import { listDueActions } from '../data/actions.js';
@@ -23,8 +24,8 @@ import { calendarOf } from './actions.js';
 import { mintFixUrl } from './fixLinkAccess.js';
 import { deliverMail, messageIdFor } from './mail.js';
 
-// In the company's time. A server that is down at seven catches up until noon.
-const MORNING = { from: '07:00', until: '12:00' };
+// Hours, in the company's time.
+const MORNING = { from: 7, until: 12 };
 
 /** @param {{ companyId: string, email: string }} person A user, or the holder of a link. */
 export const wantsReminders = async ({ db }, person) => !(await findOptOut(db, person));
@@ -37,7 +38,7 @@ export async function setReminders({ db }, person, enabled) {
 function linkFor(action, linksByInspection) {
   const holder = action.responsibleEmail
     ? { role: 'party', email: action.responsibleEmail }
-    : { role: 'contact', email: action.contactEmail };
+    : { role: 'contact', email: contactAddressOf(action) };
   return linksByInspection[action.inspectionId]?.find(
     (link) => isSameHolder(link, holder) && !link.failure,
   );
@@ -74,14 +75,17 @@ const queueDigests = ({ db, jobs, clock }, companyId, today) =>
     await jobs.queue(trx, 'mail-reminder', digests);
   });
 
-/** Queues the day's digests of each company whose morning it is, once however often it runs. */
+/**
+ * Queues each company's digests of the day, once however often it runs. A server that was down all
+ * morning catches up later that day. A company that signs up after noon waits for its first morning.
+ */
 export async function queueReminders(services) {
   const now = services.clock.now();
   for (const timeZone of await listTimeZones(services.db)) {
-    const time = formatMoment(now, 'HH:mm', timeZone);
-    if (time < MORNING.from || time >= MORNING.until) continue;
     const today = dateIn(now, timeZone);
-    for (const companyId of await listUnreminded(services.db, timeZone, today)) {
+    if (now.toISOString() < momentOn(today, timeZone, MORNING.from)) continue;
+    const createdBefore = momentOn(today, timeZone, MORNING.until);
+    for (const companyId of await listUnreminded(services.db, { timeZone, createdBefore }, today)) {
       await queueDigests(services, companyId, today);
     }
   }

@@ -14,7 +14,7 @@ import {
 } from './support/actions.js';
 import { siteWalk } from './support/checklists.js';
 import { aJpeg, sha256Of } from './support/images.js';
-import { storeSigned } from './support/reports.js';
+import { storeSigned, submit } from './support/reports.js';
 import { push } from './support/sync.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -64,6 +64,17 @@ test('nobody outside is mailed before submission; then each party is, once', asy
     `Sent to Sample Contact (${inspection.contactEmail})`,
     `Sent to Volt Electric (${volt.responsibleEmail})`,
   ]);
+});
+
+test('a party that was sent its link early is not sent the same items again with the report', async () => {
+  const apex = aParty();
+  const { inspection } = await raiseActions(inspector, [apex]);
+  const url = await sendLink(inspection, apex);
+
+  await submitToContact(inspector, inspection);
+
+  assert.equal((await subjectsTo(apex.responsibleEmail)).length, 1);
+  await openLink(url).expect(200);
 });
 
 test("a party's link reaches nothing beyond its own actions and their photos", async () => {
@@ -190,15 +201,27 @@ test('a refused mail is shown as failed, and the history does not say that they 
   assert.doesNotMatch(history, /Sent to/);
 });
 
-test("correcting the site contact's mistyped address gets them their link", async () => {
-  const { inspection } = await raiseActions(inspector, [{}]);
+test("correcting the site contact's mistyped address gets them their link, and rewrites nothing", async () => {
+  const { inspection, actions } = await raiseActions(inspector, [{}]);
   server.inbox.refuse = ({ to }) => (to === inspection.contactEmail ? 'No such mailbox' : null);
   const { deliveries } = await submitToContact(inspector, inspection);
   await server.settle();
+  const read = async () => (await inspector.ok.get(`/inspections/${inspection.id}`)).inspection;
+  const submitted = await read();
+  assert.deepEqual(await statesOf(inspection), ['failed']);
 
   await inspector.ok.post(`/deliveries/${deliveries[0].id}/retry`, { email: 'right@example.com' });
 
   await openLink(await nextLinkTo('right@example.com')).expect(200);
+  await server.settle();
+  assert.deepEqual(await read(), { ...submitted, correctedContactEmail: 'right@example.com' });
+  assert.match(
+    (await readHistory(inspector, actions[0])).join('\n'),
+    /not delivered: Sample Contact.*No such mailbox\nSent to Sample Contact \(right@/,
+  );
+  const signed = { inspection, contentHash: submitted.contentHash };
+  const copy = await submit(inspector.ok, signed, { kind: 'courtesy', format: 'docx' });
+  assert.deepEqual(copy.recipients, ['right@example.com']);
 });
 
 test('a token is in no table, job or log line, and is not passed on by the browser', async () => {

@@ -55,6 +55,22 @@ for (const [timeZone, offset] of [
   });
 }
 
+test('a server that was down all morning catches up, except for a company that is new since noon', async () => {
+  const admin = await server.signUp({ plan: 'full' });
+  await raiseActions(admin, [{ dueDate: '2027-01-07' }]);
+  server.clock.set('2027-01-07T13:00Z');
+  const newcomer = await server.signUp({ plan: 'full' });
+  await raiseActions(newcomer, [{ dueDate: '2027-01-07' }]);
+  const counts = () => [admin, newcomer].map(({ user }) => remindersTo(user.email).length);
+
+  await tickAt('2027-01-07T15:00Z');
+  await tickAt('2027-01-07T15:01Z');
+  assert.deepEqual(counts(), [1, 0]);
+
+  await tickAt('2027-01-08T07:00Z');
+  assert.deepEqual(counts(), [2, 1]);
+});
+
 test('an assignee hears of their own, and an admin only of overdue criticals', async () => {
   const admin = await server.signUp({ plan: 'full' });
   const [inspector, assignee] = [

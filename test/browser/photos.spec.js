@@ -3,7 +3,14 @@ import { aJpeg, sha256Of } from '@toeboard/server/test/support/images.js';
 import sharp from 'sharp';
 import { expectAccessible } from '../support/axe.js';
 import { expect, test } from '../support/fixtures.js';
-import { button, drawOn, openNewInspection, photoTiles, pickPhotos } from '../support/walk.js';
+import {
+  button,
+  drawOn,
+  openNewInspection,
+  photoTiles,
+  pickPhotos,
+  takePhotos,
+} from '../support/walk.js';
 
 const HEIC = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
 
@@ -53,4 +60,30 @@ test('with the camera denied, photos come from the gallery and can be marked up'
   const bytes = await admin.ok.download(`/media/${photo.remoteKey}`);
   expect(sha256Of(bytes)).toBe(photo.sha256);
   expect(await sharp(bytes).metadata()).toMatchObject({ width: 1536, height: 2048 });
+});
+
+test('a picked photo shows at once, while it is still being resized', async ({ app, admin }) => {
+  await app.addInitScript('OffscreenCanvas.prototype.convertToBlob = () => new Promise(() => {})');
+  await openNewInspection(app, admin, await uploadChecklist(admin, [2]));
+  await button(app, 'Add observation').click();
+  await pickPhotos(app, await aJpeg());
+
+  await expect(app.locator('[style*="blob:"]')).toBeVisible();
+  await expect(photoTiles(app)).toHaveCount(0);
+});
+
+test("the browser's camera takes photos at the full size that is kept", async ({
+  app,
+  admin,
+  context,
+}) => {
+  await context.grantPermissions(['camera']);
+  const { stored } = await openNewInspection(app, admin, await uploadChecklist(admin, [2]));
+  await button(app, 'Add observation').click();
+  await takePhotos(app, 1);
+
+  const uploadedKey = async () => (await stored()).photos[0]?.remoteKey;
+  await expect.poll(uploadedKey).toBeTruthy();
+  const bytes = await admin.ok.download(`/media/${await uploadedKey()}`);
+  expect(await sharp(bytes).metadata()).toMatchObject({ width: 2048, height: 1536 });
 });

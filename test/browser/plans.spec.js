@@ -1,10 +1,11 @@
 import { anObservation } from '@toeboard/core/test/support/records.js';
+import { uploadChecklist } from '@toeboard/server/test/support/checklists.js';
 import { aJpeg } from '@toeboard/server/test/support/images.js';
 import { aFreeCompany, several, spendTheMonth } from '@toeboard/server/test/support/plans.js';
 import { push } from '@toeboard/server/test/support/sync.js';
 import { expectAccessible } from '../support/axe.js';
 import { expect, test } from '../support/fixtures.js';
-import { photoTiles, pickPhotos } from '../support/walk.js';
+import { openNewInspection, photoTiles, pickPhotos } from '../support/walk.js';
 
 test.use({ timezoneId: 'America/Los_Angeles' });
 
@@ -77,6 +78,26 @@ test('acceptance check 5: offline on the free plan, an inspection cannot be star
   await button(page, 'OK').click();
   await expect(page.getByText('Riverside Tower')).toBeVisible();
   expect(await countInspections()).toBe(1);
+});
+
+test('a note typed offline outlives the app being closed', async ({ page, context }) => {
+  const { admin } = company;
+  const { stored } = await openNewInspection(page, admin, await uploadChecklist(admin, [2]));
+  const notes = page.getByRole('textbox', { name: 'Notes' });
+  await button(page, 'Add observation').click();
+  await expect(notes).toBeVisible();
+
+  await context.setOffline(true);
+  await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
+  await notes.fill('Rail missing on level 4');
+  await expect(page.getByText('It is kept on this device')).toBeVisible();
+  await page.goto('about:blank');
+
+  await context.setOffline(false);
+  await page.goto('/');
+  await expect
+    .poll(async () => (await stored()).observations)
+    .toMatchObject([{ notes: 'Rail missing on level 4' }]);
 });
 
 test('an app left open rolls over by itself, even with no connection', async ({

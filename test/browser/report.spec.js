@@ -162,14 +162,14 @@ test('offline, turned photos preview upright, and the report waits for the conne
   expect((await readPdf(attachments[0].content)).images).toHaveLength(4);
 });
 
-test('a change of template is the same preview; a courtesy copy that fails can be corrected', async ({
+test('a change of template is the same preview; the contact can be added late, and corrected', async ({
   app,
   admin,
   server,
 }) => {
-  const signed = await storeSigned(admin, await uploadChecklist(admin, [2]));
-  const { id, contactEmail } = signed.inspection;
-  const corrected = anAddress();
+  const signed = await storeSigned(admin, await uploadChecklist(admin, [2]), { contactEmail: '' });
+  const { id } = signed.inspection;
+  const [contactEmail, corrected] = [anAddress(), anAddress()];
   server.inbox.refuse = ({ to }) => (to === contactEmail ? 'No such mailbox' : null);
   await openReport(app, signed);
   await press(app, 'Preview');
@@ -178,6 +178,12 @@ test('a change of template is the same preview; a courtesy copy that fails can b
   await app.getByRole('radio', { name: 'Summary' }).click();
   await expect(headings).toHaveText(['Summary', 'Corrective actions', 'Signatures']);
   await press(app, 'Go back');
+
+  await press(app, "Add the contact's email");
+  await app.getByLabel('Email', { exact: true }).fill(contactEmail);
+  await press(app, 'Save');
+  const recipients = app.getByRole('button', { name: /^Remove / });
+  await expect(recipients).toContainText(contactEmail);
 
   await press(app, 'Send courtesy copy');
   await expect(app.getByText('Summary courtesy copy, PDF')).toBeVisible();
@@ -188,6 +194,7 @@ test('a change of template is the same preview; a courtesy copy that fails can b
   await app.getByLabel('Email', { exact: true }).fill(corrected);
   await press(app, 'Send');
   await expect(app.getByRole('group', { name: corrected })).toContainText('Sent');
+  await expect(recipients).toContainText(corrected);
   const { inspection } = await admin.ok.get(`/inspections/${id}`);
   expect(inspection).toMatchObject({ status: 'completed', previewCount: 1 });
 });

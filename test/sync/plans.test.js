@@ -42,3 +42,24 @@ test('a phone with a wrong clock works offline until its trial ends, and all of 
   const { plan, usage } = await admin.ok.get('/plan');
   assert.deepEqual([plan, usage.inspections], ['free', 0]);
 });
+
+test('on the free plan, what was set aside offline is saved at the next start, unless it was given up', async () => {
+  const { phone, inspection, onServer } = await aCrew(server, { plan: 'free' });
+  await phone.workspace.records.createOnServer(inspection);
+  const kept = anObservation(inspection, { notes: 'Rail missing on level 4' });
+  const givenUp = anObservation(inspection, { notes: 'A slip of the thumb' });
+  phone.services.network.setConnected(false);
+  for (const edit of [kept, givenUp]) await phone.workspace.records.setAside(edit);
+  await phone.workspace.records.forgetSetAside(givenUp.id);
+
+  await phone.restart();
+  const notesOf = (records) => records.map(({ notes }) => notes);
+  assert.deepEqual(notesOf((await phone.contentOf(inspection)).observations), [kept.notes]);
+
+  phone.services.network.setConnected(true);
+  await phone.sync();
+  await phone.edit(kept, { notes: 'Rail missing on level 5' });
+  await phone.restart();
+  await phone.sync();
+  assert.deepEqual(notesOf((await onServer(inspection)).records), ['Rail missing on level 5']);
+});

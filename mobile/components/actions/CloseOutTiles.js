@@ -1,12 +1,9 @@
 import { fixPhotosOf } from '@toeboard/core/actions/history.js';
-import { range } from 'es-toolkit';
-import { useArrivingPhotoCount } from '../../hooks/useAddPhotos.js';
-import { Thumbnail } from '../photo/Thumbnail.js';
+import { ArrivingTiles } from '../photo/ArrivingTiles.js';
 import { ActionPhoto } from './ActionPhoto.js';
 
 /** The photos of an action's fix, and then those still being stored. */
 export function CloseOutTiles({ action: { id: actionId, events }, size }) {
-  const arrivingCount = useArrivingPhotoCount(actionId, events);
   return (
     <>
       {fixPhotosOf(events).map((sha256, index) => (
@@ -18,9 +15,7 @@ export function CloseOutTiles({ action: { id: actionId, events }, size }) {
           size={size}
         />
       ))}
-      {range(arrivingCount).map((place) => (
-        <Thumbnail key={place} size={size} />
-      ))}
+      <ArrivingTiles ownerId={actionId} stored={events} size={size} />
     </>
   );
 }

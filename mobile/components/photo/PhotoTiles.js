@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { range } from 'es-toolkit';
 import { View } from 'react-native';
 import { ROUTES } from '../../constants/routes.js';
-import { useArrivingPhotoCount } from '../../hooks/useAddPhotos.js';
 import { UploadMark } from '../sync/UploadMark.js';
 import { Touchable } from '../ui/Touchable.js';
+import { ArrivingTiles } from './ArrivingTiles.js';
 import { Thumbnail } from './Thumbnail.js';
 
 /** An observation's photos, each of which opens, and then those still being stored. */
 export function PhotoTiles({ inspectionId, observationId, photos, size }) {
   const navigation = useNavigation();
-  const arrivingCount = useArrivingPhotoCount(observationId, photos);
   const open = ({ id }) =>
     navigation.navigate(ROUTES.photo, { inspectionId, observationId, photoId: id });
 
@@ -27,9 +25,7 @@ export function PhotoTiles({ inspectionId, observationId, photos, size }) {
           <UploadMark sha256={photo.sha256} />
         </View>
       ))}
-      {range(arrivingCount).map((place) => (
-        <Thumbnail key={place} size={size} />
-      ))}
+      <ArrivingTiles ownerId={observationId} stored={photos} size={size} />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useShutter } from '../../hooks/useShutter.js';
@@ -10,6 +9,7 @@ import { EmptyState } from '../ui/EmptyState.js';
 import { IconButton } from '../ui/IconButton.js';
 import { Row } from '../ui/Row.js';
 import { Touchable } from '../ui/Touchable.js';
+import { LiveCamera } from './LiveCamera';
 import { ZoomButtons } from './ZoomButtons.js';
 
 // As shares of the lens's own range, whose far end is too coarse to be evidence.
@@ -38,7 +38,7 @@ export function Viewfinder({ onPicture, onDone, children }) {
   return (
     <View style={styles.viewfinder}>
       <View style={layout.fill}>
-        <CameraView
+        <LiveCamera
           key={attempt}
           ref={cameraRef}
           {...events}

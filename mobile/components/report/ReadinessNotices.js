@@ -20,7 +20,6 @@ const CONTACT_UNSIGNED = {
   title: 'The site contact has not signed',
   message: 'You can still submit. The report will say "Not signed".',
 };
-const ADD_EMAIL = { title: 'Edit details', route: ROUTES.inspectionDetails };
 
 function gapIn(content) {
   if (!isFinished(content.inspection)) return UNFINISHED;
@@ -37,7 +36,7 @@ function noticesOf(content, refusal) {
   const refused = { tone: 'danger', title: refusal.message };
   if (refusal.code === gap?.code) return [{ ...gap, ...refused }];
   if ([UNFINISHED.code, UNSIGNED.code].includes(refusal.code)) return [gap];
-  return [{ ...refused, remedy: refusal.details?.fields?.contactEmail && ADD_EMAIL }, gap];
+  return [refused, gap];
 }
 
 /** What the report still lacks, and why the last send was refused, each with the way to mend it. */

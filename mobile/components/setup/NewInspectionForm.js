@@ -1,3 +1,4 @@
+import { contactAddressOf } from '@toeboard/core/inspections/contact.js';
 import { countBy, pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useGps } from '../../hooks/useGps.js';
@@ -32,6 +33,7 @@ export function NewInspectionForm({ title, checklists, groups, repeated, onCreat
   // Since that visit its checklist may have a newer version, and the user other groups.
   const setupOf = (visit = {}) => ({
     ...pick(visit, SITE_FIELDS),
+    contactEmail: contactAddressOf(visit) ?? '',
     checklistId:
       checklists.find(({ seriesId }) => seriesId === visit.seriesId)?.id ?? onlyId(checklists),
     groupId: groups.find(({ id }) => id === visit.groupId)?.id ?? onlyId(groups),

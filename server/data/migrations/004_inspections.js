@@ -28,6 +28,7 @@ function inspections(table) {
   table.text('site_key').notNullable();
   table.text('contact_name').notNullable();
   table.text('contact_email').notNullable();
+  table.text('corrected_contact_email').notNullable().defaultTo('');
   table.double('lat');
   table.double('lng');
   table.text('location_source');

@@ -11,6 +11,8 @@ const GROUPS = [
   ['Closed', isClosed],
 ];
 
+const STILL_MAILED = { party: 'new and returned items', contact: 'returned items' };
+
 function introduction(title, { inspection, holder, actions, calendar }) {
   const date = formatLongDate(dateIn(inspection.startedAt, calendar.timeZone));
   const done = actions.filter((action) => !needsFixing(action)).length;
@@ -34,7 +36,7 @@ const help = ({ contact, link }, { base, hasReminders }) =>
         ${
           hasReminders
             ? `While something is due, ${link.email} gets at most one a day.`
-            : `${link.email} still hears of new and returned items.`
+            : `${link.email} still hears of ${STILL_MAILED[link.role]}.`
         }
       </p>
       <button class="button" name="reminders" value="${hasReminders ? 'off' : 'on'}">

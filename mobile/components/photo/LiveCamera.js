@@ -1,0 +1,1 @@
+export { CameraView as LiveCamera } from 'expo-camera';
