@@ -3,9 +3,12 @@ import fc from 'fast-check';
 
 const oneOf = fc.constantFrom;
 
-const ODD_TEXT = fc.oneof(
-  oneOf('', ' ', '\0', 'a\ud800', '\u202e\uffff', 'a\r\nBcc: b@example.com', '🦺', 'İß', '..'),
+const ODD_PIECE = fc.oneof(
+  oneOf(' ', '\0', 'a\ud800', '\u202e\uffff', 'a\r\nBcc: b@example.com', '🦺', 'İß', '..'),
   oneOf('?', '??', ':a', '$1', "'", '"', '\\', '%_', '{a,b}', '{site}', '<b>&', '=1+1', 'NULL'),
+);
+const ODD_TEXT = fc.oneof(
+  { weight: 4, arbitrary: fc.string({ unit: ODD_PIECE }) },
   oneOf('__proto__', 'constructor', 'toString'),
   oneOf(100, 300, 1000, 10_000).map((length) => '安'.repeat(length)),
   fc.string({ unit: 'binary' }),
@@ -18,23 +21,24 @@ const ODD_EMAIL = oneOf("o'a+b", 'A', 'a'.repeat(240)).map((name) => `${name}@ex
 const ODD_DRAWING = oneOf('M', 'M1e999 -.', 'm0 0a0 0 0 0 0 0 0z');
 const joined = (separator, ...parts) => fc.tuple(...parts).map((all) => all.join(separator));
 
+const KINDS_OF_TEXT = [
+  [/^[\da-f]{64}$/, fc.stringMatching(/^[\da-fA-F]{64}$/)],
+  [/^[\d-]{10}$/, ODD_DATE],
+  [/^[\d-]{10}T/, joined('T', ODD_DATE, ODD_TIME)],
+  [/^\d+_/, joined('_', ODD_NUMBER, oneOf(0, -4), fc.uuid())],
+  [/^America\//, ODD_ZONE],
+  [/@/, ODD_EMAIL],
+  [/^M\d/, ODD_DRAWING],
+];
+
 /** Odd values of the same kind as `value`, which stand a good chance of passing validation. */
 function alike(value, ids) {
   if (Buffer.isBuffer(value)) return damaged(value);
   if (Array.isArray(value)) return fc.shuffledSubarray([...value, ...value]);
   if (typeof value === 'number') return ODD_NUMBER;
   if (typeof value === 'boolean') return fc.boolean();
-  const kinds = [
-    [/^[\da-f-]{36}$/, fc.oneof(oneOf(...ids), fc.uuid())],
-    [/^[\da-f]{64}$/, fc.stringMatching(/^[\da-fA-F]{64}$/)],
-    [/^[\d-]{10}$/, ODD_DATE],
-    [/^[\d-]{10}T/, joined('T', ODD_DATE, ODD_TIME)],
-    [/^\d+_/, joined('_', ODD_NUMBER, oneOf(0, -4), fc.uuid())],
-    [/^America\//, ODD_ZONE],
-    [/@/, ODD_EMAIL],
-    [/^M\d/, ODD_DRAWING],
-  ];
-  return kinds.find(([pattern]) => pattern.test(value))?.[1] ?? ODD_TEXT;
+  if (/^[\da-f-]{36}$/.test(value)) return fc.oneof(oneOf(...ids), fc.uuid());
+  return KINDS_OF_TEXT.find(([pattern]) => pattern.test(value))?.[1] ?? ODD_TEXT;
 }
 
 const damaged = (bytes) =>
