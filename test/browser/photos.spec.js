@@ -86,4 +86,6 @@ test("the browser's camera takes photos at the full size that is kept", async ({
   await expect.poll(uploadedKey).toBeTruthy();
   const bytes = await admin.ok.download(`/media/${await uploadedKey()}`);
   expect(await sharp(bytes).metadata()).toMatchObject({ width: 2048, height: 1536 });
+  const { dominant } = await sharp(bytes).stats();
+  expect(dominant.g, "Chromium's test picture is green, not black").toBeGreaterThan(100);
 });

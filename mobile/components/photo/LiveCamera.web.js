@@ -56,12 +56,13 @@ export function LiveCamera({ ref, enableTorch, zoom, onCameraReady, onMountError
     if (track) adjust(track, { enableTorch, zoom }).catch(log);
   }, [track, enableTorch, zoom, log]);
 
-  function onFirstFrame() {
-    setTrack(videoRef.current.srcObject.getVideoTracks()[0]);
-    onCameraReady();
+  function onLoaded({ currentTarget: video }) {
+    setTrack(video.srcObject.getVideoTracks()[0]);
+    // A picture taken before a frame has been shown is black.
+    video.requestVideoFrameCallback(() => onCameraReady());
   }
 
   return (
-    <video autoPlay muted playsInline ref={videoRef} onLoadedData={onFirstFrame} style={FILLING} />
+    <video autoPlay muted playsInline ref={videoRef} onLoadedData={onLoaded} style={FILLING} />
   );
 }
