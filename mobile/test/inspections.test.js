@@ -100,6 +100,7 @@ describe('a site that was inspected before', () => {
     const { server, setup } = serverWithVisit();
     await openApp({ server });
     await press('New inspection');
+    await expectText('Start inspection');
     await press(setup.siteName);
     await press('Start inspection');
     await expectStored(server, setup);
