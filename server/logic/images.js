@@ -3,6 +3,8 @@ import { invalidField, Problem } from '@toeboard/core/problems.js';
 import sharp from 'sharp';
 
 const SMALL_PIXELS = 800;
+// A quarter smaller than with the defaults, which lets 100 photos fit in one mail.
+const SMALL_JPEG = { quality: 72, trellisQuantisation: true, quantisationTable: 3 };
 const FORMATS = ['jpeg', 'png', 'webp'];
 const HEIC_HEADER = /^ftyp(?:hei[cxms]|hev[cx]|m[is]f1)$/;
 
@@ -37,7 +39,7 @@ export async function readImage(bytes) {
   const smallCopy = await image
     .resize(SMALL_PIXELS, SMALL_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 72 })
+    .jpeg(SMALL_JPEG)
     .toBuffer()
     .catch(refuseAsUnreadable);
   return { contentType: `image/${format}`, ...size, smallCopy };

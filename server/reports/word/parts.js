@@ -11,6 +11,7 @@ import {
   TableRow,
   TextRun,
 } from 'docx';
+import { BLANK_PICTURE, pictureName } from './embedding.js';
 import { COLORS, rule, TEXT_WIDTH } from './styles.js';
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -61,13 +62,13 @@ export function link({ label, url }) {
  * @param {import('../images.js').ReportImage} image Shown whole, as large as fits in `box`.
  * @param {{ width: number, height: number }} box In pixels, at 96 an inch.
  */
-export function picture({ bytes, format, width, height }, box, description) {
+export function picture(image, box, description) {
+  const { width, height } = image;
   const scale = Math.min(box.width / width, box.height / height);
   return new ImageRun({
-    type: format === 'jpeg' ? 'jpg' : format,
-    data: bytes,
+    ...BLANK_PICTURE,
     transformation: { width: width * scale, height: height * scale },
-    altText: { name: description, description },
+    altText: { name: pictureName(image), description },
   });
 }
 

@@ -5,6 +5,7 @@ import { Document, Footer, Packer, PageNumber, Tab, TabStopType, TextRun } from 
 import { compact } from 'es-toolkit';
 import { signatureImage, withMarks } from '../images.js';
 import { cover } from './cover.js';
+import { embedPictures } from './embedding.js';
 import { findings } from './findings.js';
 import { badge, heading, link, paragraph, table } from './parts.js';
 import { signatures } from './signatures.js';
@@ -48,7 +49,7 @@ export async function reportDocx(report, images) {
   const children = compact(
     report.parts.map((part) => PARTS[part](report, pictures)).flat(Infinity),
   );
-  return Packer.toBuffer(
+  const withBlanks = await Packer.toBuffer(
     new Document({
       title: `${report.title}: ${report.siteName}`,
       creator: report.inspector.name,
@@ -59,4 +60,5 @@ export async function reportDocx(report, images) {
       ],
     }),
   );
+  return embedPictures(withBlanks, [...pictures.values()]);
 }

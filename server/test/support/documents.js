@@ -52,6 +52,8 @@ export async function readDocx(bytes) {
   const xml = await zip.file('word/document.xml').async('string');
   const relations = await zip.file('word/_rels/document.xml.rels').async('string');
   const paragraphs = xml.split('</w:p>');
+  const targetOf = (id) => relations.match(`Id="${id}"[^>]*Target="([^"]+)"`)[1];
+  const shown = captures(xml, /r:embed="([^"]+)"/g).map(targetOf);
   return {
     xml,
     text: paragraphs.map(textOf).join(' '),
@@ -62,7 +64,9 @@ export async function readDocx(bytes) {
       height: Number(height),
     })),
     media: await Promise.all(
-      zip.file(/^word\/media\/.+\.jpg$/).map((file) => file.async('nodebuffer')),
+      shown
+        .filter((path) => path.endsWith('.jpeg'))
+        .map((path) => zip.file(`word/${path}`).async('nodebuffer')),
     ),
   };
 }
