@@ -22,6 +22,9 @@ export const paragraphs = (max = BOUNDS.noteLength) =>
 /** One line of text, safe in a mail header. */
 export const line = (max = BOUNDS.lineLength) => paragraphs(max).overwrite(joinLines);
 
+/** Text whose outer spaces mean something. */
+export const untrimmed = (max) => z.string().overwrite(stripUnprintable).max(max, tooLong(max));
+
 /** Text that must not be missing or blank; `message` says what to enter. */
 export const required = (schema, message) => z.string(message).pipe(schema.min(1, message));
 

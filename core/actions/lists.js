@@ -1,7 +1,7 @@
 import { countBy, mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import { calendarDate, id, line } from '../fields.js';
-import { looseName } from '../inspections/sites.js';
+import { namesakePrefixOf, siteFilter } from '../inspections/sites.js';
 import { isOverdue } from './dueDates.js';
 import { actionStatus } from './schemas.js';
 import { ACTION_STATUSES, isClosed, isReadyToVerify } from './status.js';
@@ -29,8 +29,7 @@ export const actionFilterSchema = z
     overdue: z.stringbool(),
     readyToVerify: z.stringbool(),
     inspectionId: id(),
-    // A site's name, whoever the client, or one site's key.
-    site: line(1000),
+    site: siteFilter(),
     search: line(),
   })
   .partial();
@@ -47,8 +46,8 @@ const TESTS = {
   readyToVerify: () => isReadyToVerify,
   inspectionId: (inspectionId) => (row) => row.inspectionId === inspectionId,
   site(site) {
-    const anyClient = `${looseName(site)} `;
-    return ({ siteKey }) => siteKey === site || siteKey.startsWith(anyClient);
+    const prefix = namesakePrefixOf(site);
+    return ({ siteKey }) => siteKey === site || (prefix !== null && siteKey.startsWith(prefix));
   },
   search(search) {
     const words = searchWordsOf(search);

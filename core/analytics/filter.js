@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { calendarDate, id, line } from '../fields.js';
+import { siteFilter } from '../inspections/sites.js';
 
 const BAD_SEVERITY = 'Choose a severity from 1 to 4';
 
@@ -10,8 +11,7 @@ const orUnset = (schema) =>
 /** Every filter but the dates: what a schedule saves. */
 export const scopeSchema = z.object({
   groupId: orUnset(id()),
-  // A site's name, whoever the client, or one site's key.
-  site: orUnset(line(1000)),
+  site: orUnset(siteFilter()),
   checklistId: orUnset(id()),
   standard: orUnset(line()),
   severity: orUnset(z.coerce.number(BAD_SEVERITY).pipe(z.literal([1, 2, 3, 4], BAD_SEVERITY))),

@@ -1,4 +1,6 @@
-const PARAGRAPHS = /(?:\(\w+\))+$/;
+import { looseName } from '../inspections/sites.js';
+
+const PARAGRAPHS = /(?:\(\w+\) ?)+$/;
 
 /**
  * What an item's deficiencies are counted under: `1926.501` for `1926.501(b)(1)`, as in OSHA's own
@@ -7,9 +9,12 @@ const PARAGRAPHS = /(?:\(\w+\))+$/;
 export const standardOf = ({ standardCode, section }) =>
   standardCode.replace(PARAGRAPHS, '').trim() || section;
 
+/** Equal for `29 CFR § 1926.501` and `29 CFR 1926.501`, since each company has its own spelling. */
+export const standardKeyOf = (standard) => looseName(standard).replaceAll('§', '');
+
 /** @param {string} standard A whole standard, or the code of one of its paragraphs. */
 export const citesStandard = (item, standard) =>
-  standard === item.standardCode || standard === standardOf(item);
+  [item.standardCode, standardOf(item)].map(standardKeyOf).includes(standardKeyOf(standard));
 
 /** `1926.501 Fall protection` */
 export const describeStandard = ({ standard, section }) =>

@@ -145,6 +145,15 @@ export const listUsedChecklistIds = (db, companyId) =>
     .orderBy('version', 'desc')
     .pluck('id');
 
+/** Likewise, of the inspections that the user can see. */
+export const listSeenChecklistIds = (db, user) =>
+  user.role === 'admin'
+    ? listUsedChecklistIds(db, user.companyId)
+    : db('checklists')
+        .whereIn('id', outcomes(db, { user }).distinct('checklistId'))
+        .orderBy('version', 'desc')
+        .pluck('id');
+
 /** A page of the selected inspections, newest first, with the names that an export shows. */
 export function listOutcomes(db, selection, place, limit) {
   const page = outcomes(db, selection)

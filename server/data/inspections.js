@@ -1,4 +1,4 @@
-import { looseName } from '@toeboard/core/inspections/sites.js';
+import { looseName, namesakePrefixOf } from '@toeboard/core/inspections/sites.js';
 import { INSPECTIONS, selectRecords } from './recordTables.js';
 
 /** Narrows a query on `inspections` to the user's company and groups, deleted ones included. */
@@ -13,10 +13,9 @@ export const visibleTo = (user) => (query) =>
 
 /** @param {string} site A site's name, whoever the client, or one site's key. */
 export const atSite = (site) => (query) => {
-  const anyClient = `${looseName(site)} `;
-  // The key of a site with no client is also how the keys of its namesakes begin.
-  if (site === anyClient) query.where('siteKey', site);
-  else query.whereRaw('(site_key = ? or starts_with(site_key, ?))', [site, anyClient]);
+  const prefix = namesakePrefixOf(site);
+  if (prefix) query.whereRaw('(site_key = ? or starts_with(site_key, ?))', [site, prefix]);
+  else query.where('siteKey', site);
 };
 
 export const findInspection = (db, user, id) =>

@@ -19,3 +19,8 @@ export const updateSchedule = (db, match, changes) =>
   returningOne(db('scheduledReports').where(match).update(changes));
 
 export const deleteSchedule = (db, match) => db('scheduledReports').where(match).delete();
+
+export const removeRecipient = (db, { companyId, email }) =>
+  db('scheduledReports')
+    .where({ companyId })
+    .update({ recipients: db.raw('array_remove(recipients, ?)', [email]) });

@@ -1,5 +1,5 @@
 import { trendPeriods } from '@toeboard/core/analytics/periods.js';
-import { standardOf } from '@toeboard/core/analytics/standards.js';
+import { standardKeyOf, standardOf } from '@toeboard/core/analytics/standards.js';
 import { dateIn, momentOn } from '@toeboard/core/dates.js';
 import { maxBy, orderBy, pick, sortBy, sumBy, uniqBy } from 'es-toolkit';
 import {
@@ -9,10 +9,12 @@ import {
   inAnalysis,
   listInspectedSites,
   listRanking,
+  listSeenChecklistIds,
   scoresByPeriod,
 } from '../data/analytics.js';
+import { findChecklists } from '../data/checklists.js';
 import { tagOf } from '../data/outcomes.js';
-import { listUsedChecklists, selectionFor } from './selection.js';
+import { selectionFor } from './selection.js';
 
 /** How many inspections are selected and how they scored, in all and over time. */
 export async function readScores(db, selection) {
@@ -39,19 +41,19 @@ export async function readScores(db, selection) {
   };
 }
 
-/** Most deficient first. Each takes the section name of its most deficient item. */
+/** Most deficient first. Each takes the spelling and section of its most deficient item. */
 async function rankStandards(db, selection) {
   const rows = await deficienciesByItem(db, selection);
   const counts = new Map(rows.map(({ tag, count }) => [tag, count]));
   const byStandard = new Map();
   for (const item of selection.items.filter((one) => counts.has(tagOf(one)))) {
     const standard = standardOf(item);
-    if (!byStandard.has(standard)) byStandard.set(standard, []);
-    byStandard.get(standard).push({ section: item.section, count: counts.get(tagOf(item)) });
+    const key = standardKeyOf(standard);
+    if (!byStandard.has(key)) byStandard.set(key, []);
+    byStandard.get(key).push({ standard, section: item.section, count: counts.get(tagOf(item)) });
   }
-  const standards = [...byStandard].map(([standard, items]) => ({
-    standard,
-    section: maxBy(items, ({ count }) => count).section,
+  const standards = [...byStandard.values()].map((items) => ({
+    ...maxBy(items, ({ count }) => count),
     count: sumBy(items, ({ count }) => count),
   }));
   return orderBy(standards, ['count', 'standard'], ['desc', 'asc']);
@@ -73,7 +75,7 @@ export const readAnalytics = ({ db }, user, { rankBy = 'site', ...filter }) =>
 
 /** The sites, checklists and standards that there is something to filter by. */
 export async function readFilterChoices({ db }, user) {
-  const checklists = await listUsedChecklists(db, user.companyId);
+  const checklists = await findChecklists(db, user.companyId, await listSeenChecklistIds(db, user));
   const newest = uniqBy(checklists, ({ seriesId }) => seriesId);
   const standards = checklists
     .flatMap(({ items }) => items)
@@ -82,7 +84,7 @@ export async function readFilterChoices({ db }, user) {
   return {
     sites: await listInspectedSites(db, user),
     checklists: sortBy(newest, ['title']).map((one) => pick(one, ['seriesId', 'title'])),
-    standards: uniqBy(standards, ({ standard }) => standard).sort((one, other) =>
+    standards: uniqBy(standards, ({ standard }) => standardKeyOf(standard)).sort((one, other) =>
       compare(one.standard, other.standard),
     ),
   };

@@ -3,9 +3,9 @@ import { uniqBy } from 'es-toolkit';
 import { findIntegration, listIntegrations, updateIntegration } from '../data/integrations.js';
 import {
   endProjectDelivery,
-  findProjectDelivery,
   insertProjectDeliveries,
   requeueProjectDeliveries,
+  startProjectDelivery,
 } from '../data/projectDeliveries.js';
 import { findSubmission } from '../data/submissions.js';
 import { isRefusal } from '../services/mailer.js';
@@ -23,7 +23,7 @@ const covers = (integration, inspection) =>
 export async function queueForProjects({ jobs }, trx, { inspection, submission }) {
   const integrations = await listIntegrations(trx, inspection.companyId);
   const covering = integrations.filter((integration) => covers(integration, inspection));
-  const projects = uniqBy(covering, ({ address, projectRef }) => `${address} ${projectRef}`);
+  const projects = uniqBy(covering, (one) => providerOf(one).destinationOf(one));
   if (projects.length === 0) return;
 
   const deliveries = projects.map(({ id }) => ({
@@ -44,18 +44,18 @@ export const markReached = ({ db, jobs, clock }, { id }, states) =>
   });
 
 /** The job that hands one report to one project. Disconnecting ends its retries. */
-export async function deliverToProject(services, { id }, { isLastTry }) {
+export async function deliverToProject(services, { id, round }, { isLastTry }) {
   const { db, config } = services;
-  const delivery = await findProjectDelivery(db, id);
+  const delivery = await startProjectDelivery(db, { id, round });
   const integration = delivery && (await findIntegration(db, delivery.integrationId));
-  if (!integration || delivery.state !== 'queued') return;
+  if (!integration) return;
 
   const submission = await findSubmission(db, delivery.submissionId);
   const link = downloadLinkFor(config, delivery);
   try {
     await providerOf(integration).sendReport(services, integration, { id, submission, link });
   } catch (error) {
-    if (isRefusal(error) || isLastTry) await endProjectDelivery(db, id, 'failed');
+    await endProjectDelivery(db, id, isRefusal(error) || isLastTry ? 'failed' : 'retrying');
     await updateIntegration(db, integration.id, failedWith(integration, error));
     if (isRefusal(error)) return;
     throw error;

@@ -10,6 +10,7 @@ import { messageIdFor } from './mail.js';
 
 const projectEmail = {
   newSecret: () => null,
+  destinationOf: ({ address }) => address,
   explain: explainMailFailure,
 
   async sendTest({ db, mailer }, { companyId, projectRef, address }) {
@@ -28,6 +29,7 @@ const projectEmail = {
 
 const webhook = {
   newSecret: () => `whsec_${randomBytes(24).toString('base64')}`,
+  destinationOf: ({ address, projectRef }) => `${address} ${projectRef}`,
   explain: (error) =>
     error instanceof WebhookError ? error.message : 'The event could not be sent.',
 

@@ -55,8 +55,8 @@ export async function testConnection(services, admin, id) {
   const integration = await requireIntegration(db, admin, id);
   const failure = await probe(services, integration);
   if (failure) await updateIntegration(db, id, failedWith(integration, failure));
-  // A queued report's next try may be hours away.
-  else await markReached(services, integration, ['failed', 'queued']);
+  // A waiting report's next try may be hours away.
+  else await markReached(services, integration, ['failed', 'retrying']);
   return requireIntegration(db, admin, id);
 }
 

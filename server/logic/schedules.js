@@ -1,7 +1,8 @@
 import { periodStart, previousPeriod } from '@toeboard/core/analytics/periods.js';
 import { CADENCES, nextRunDate, runMomentOn } from '@toeboard/core/analytics/schedules.js';
 import { addCalendarDays, dateIn } from '@toeboard/core/dates.js';
-import { Problem } from '@toeboard/core/problems.js';
+import { invalidField, Problem } from '@toeboard/core/problems.js';
+import { NO_RECIPIENTS } from '@toeboard/core/submissions/schemas.js';
 import { omit, pick } from 'es-toolkit';
 import {
   deleteSchedule,
@@ -63,6 +64,8 @@ function queueMails({ jobs }, db, { id, cadence, recipients }, date) {
 
 export async function sendScheduleNow(services, user, id) {
   const schedule = found(await findSchedule(services.db, { id, companyId: user.companyId }));
+  // Its last recipient may have been deactivated.
+  if (schedule.recipients.length === 0) throw invalidField('recipients', NO_RECIPIENTS);
   await spendTry(services, 'scheduledReport', user.companyId);
   const { today } = await calendarFor(services, user);
   await queueMails(services, services.db, schedule, today);

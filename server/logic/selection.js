@@ -5,7 +5,7 @@ import { findChecklists } from '../data/checklists.js';
 import { findCompany } from '../data/companies.js';
 import { tagOf } from '../data/outcomes.js';
 
-export const listUsedChecklists = async (db, companyId) =>
+const listUsedChecklists = async (db, companyId) =>
   findChecklists(db, companyId, await listUsedChecklistIds(db, companyId));
 
 /**

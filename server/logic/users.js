@@ -1,6 +1,7 @@
 import { invalidField, Problem } from '@toeboard/core/problems.js';
 import { pick, xor } from 'es-toolkit';
 import { deleteInvitationsFrom } from '../data/invitations.js';
+import { removeRecipient } from '../data/schedules.js';
 import { deleteSessionsOf } from '../data/sessions.js';
 import { insertUser, listUsers, updateUser } from '../data/users.js';
 import { inCompanyWrite } from './companyWrite.js';
@@ -40,7 +41,10 @@ export const changeUser = (services, { companyId }, id, changes) =>
       throw invalidField(after.active ? 'role' : 'active', LAST_ADMIN);
     }
 
-    if (!after.active) await deleteSessionsOf(trx, id);
+    if (before.active && !after.active) {
+      await deleteSessionsOf(trx, id);
+      await removeRecipient(trx, after);
+    }
     // Otherwise an admin on the way out could keep an invitation as a way back in.
     if (!isActiveAdmin(after)) await deleteInvitationsFrom(trx, after);
     // The stamp makes the user's devices pull afresh.

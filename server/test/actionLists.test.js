@@ -61,6 +61,17 @@ test('each filter chooses the same actions on the server and on a device', async
   assert.match(actions[0].standardCode, /1926/);
 });
 
+test("a site with no client is not mixed with a client's site of that name", async () => {
+  const owner = await server.signUp({ plan: 'full' });
+  await raiseActions(owner, [{ title: 'Ours' }], { siteName: 'Yard', client: '' });
+  await raiseActions(owner, [{ title: 'Theirs' }], { siteName: 'Yard', client: 'Northline' });
+  const { actions } = await owner.ok.get('/actions');
+  const filter = { site: actions.find(({ client }) => !client).siteKey };
+
+  assert.deepEqual(await list(owner, filter), ['Ours']);
+  assert.deepEqual(titlesOf(filterActions(actions, filter, '2027-01-07')), ['Ours']);
+});
+
 test('a filter that makes no sense is refused by name', async () => {
   const { body } = await admin.get('/actions', { status: 'done', dueTo: '2027-02-30' }).expect(422);
   assert.deepEqual(Object.keys(body.error.fields), ['status', 'dueTo']);

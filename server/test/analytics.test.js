@@ -90,3 +90,36 @@ test("the dashboard counts the company's own month, and its actions", async () =
     overdueActions: 2,
   });
 });
+
+test('a standard counts as one, however each checklist spells it', async () => {
+  const admin = await server.signUp({ plan: 'full' });
+  for (const code of ['29 CFR 1926.501(b)(1)', '29 CFR § 1926.501', '29 cfr 1926.501 (b) (4)']) {
+    const file = `section,question,standardCode,standardUrl,weight\nFalls,Guarded?,${code},,5`;
+    const checklist = await admin.ok.upload('/checklists', Buffer.from(file), { title: code });
+    await storeSigned(admin, checklist, { findings: [{ severity: 4 }] });
+  }
+
+  const { standards } = await admin.ok.get('/analytics/choices');
+  assert.equal(standards.length, 1);
+  const { topStandards } = await admin.ok.get('/analytics', { standard: standards[0].standard });
+  assert.deepEqual(
+    topStandards.map(({ count }) => count),
+    [3],
+  );
+});
+
+test("an inspector's filters offer nothing from another group's inspections", async () => {
+  const { admin, inspect } = await aCompanyInDenver();
+  await inspect();
+  const east = await admin.ok.post('/groups', { name: 'East' });
+  const easterner = await server.addInspector(admin, { groupIds: [east.id] });
+  const yard = await uploadChecklist(admin, [2], { title: 'Yard walk' });
+  await storeSigned(admin, yard, { groupId: east.id, siteName: 'East yard' });
+
+  const { sites, checklists } = await easterner.ok.get('/analytics/choices');
+  assert.deepEqual(
+    sites.map(({ siteName }) => siteName),
+    ['East yard'],
+  );
+  assert.deepEqual(checklists, [{ seriesId: yard.seriesId, title: 'Yard walk' }]);
+});

@@ -43,6 +43,7 @@ test("a project is mailed each submitted report of its site or group once, and n
     byEmail({ groupId: null, siteName: 'harbor  TOWER', client: 'northline' }),
   );
   const group = await connect(byEmail({ groupId: east.id }));
+  await connect(byEmail({ groupId: east.id, address: group.address, projectRef: 'East wing' }));
   assert.equal(site.status, 'connected');
   assert.match((await server.inbox.waitFor(site.address)).subject, /connection test: P-100/);
 
@@ -149,6 +150,26 @@ test('a good test does not leave a report waiting for a distant retry', async (t
   await admin.ok.post(`/integrations/${id}/test`);
   await server.settle();
   assert.equal((await newest()).sentCount, 1);
+});
+
+test('a test made while a report is on its way does not send it again', async (t) => {
+  const { admin, byWebhook, connect, sendReport } = await aCompany();
+  const receiver = await startReceiver(t);
+  const { id } = await connect(byWebhook(receiver.url));
+  const { post } = loopbackWebhooks;
+  t.mock.method(loopbackWebhooks, 'post').mock.mockImplementationOnce(async (...report) => {
+    await admin.ok.post(`/integrations/${id}/test`);
+    await until(async () => {
+      const jobs = server.db('pgboss.job').where({ name: 'deliver-to-project' });
+      return (await jobs.whereIn('state', ['created', 'active'])).length === 1;
+    });
+    await post(...report);
+  });
+
+  await sendReport();
+  await server.settle();
+  const types = receiver.requests.map(({ body }) => JSON.parse(body).type);
+  assert.deepEqual(types, ['integration.test', 'integration.test', 'report.submitted']);
 });
 
 test('a redirect is an error, and is not followed', async (t) => {

@@ -104,3 +104,27 @@ test("a bad schedule is refused by field, and another company's is not found", a
   await stranger.post(`/schedules/${schedule.id}/send`).expect(404);
   await stranger.delete(`/schedules/${schedule.id}`).expect(404);
 });
+
+test("a schedule for a site with no client leaves out a client's site of that name", async () => {
+  const { admin, schedule } = await aSchedule({ filterJson: { site: 'pier4 ' } });
+  const checklist = await uploadChecklist(admin, [2, 2]);
+  for (const client of ['', 'Northline']) {
+    const startedAt = '2027-03-02T15:00:00.000Z';
+    await storeSigned(admin, checklist, { siteName: 'Pier 4', client, startedAt });
+  }
+  await admin.ok.post(`/schedules/${schedule.id}/send`);
+  assert.match((await server.inbox.waitFor(schedule.recipients[0])).text, /Inspections: 1\n/);
+});
+
+test("a deactivated user gets no more of the company's reports", async () => {
+  const email = anAddress();
+  const { admin, schedule } = await aSchedule({ recipients: [email] });
+  const { user } = await server.addInspector(admin, { email });
+  await admin.ok.patch(`/users/${user.id}`, { active: false });
+
+  await tickAt('2027-03-15T12:00:00Z');
+  assert.deepEqual(subjectsTo(email), []);
+  assert.equal(await nextRunOf(admin), '2027-03-22T12:00:00.000Z');
+  const { body } = await admin.post(`/schedules/${schedule.id}/send`).expect(422);
+  assert.equal(body.error.message, 'Add at least one recipient');
+});

@@ -23,7 +23,7 @@ export function ScheduleCard({ schedule, scopeOptions, onEdit }) {
   return (
     <Card title={name} action={<Badge tone="primary" label={CADENCES[cadence].label} />}>
       <ValueRow label="Next report" value={describeMoment(nextRunAt)} />
-      <ValueRow label="To" value={recipients.join('\n')} />
+      <ValueRow label="To" value={recipients.join('\n') || 'Nobody'} />
       {describeScope(filterJson, scopeOptions).map(({ label, value }) => (
         <ValueRow key={label} label={label} value={value} />
       ))}

@@ -20,6 +20,8 @@ export async function up(db) {
     table.uuid('integration_id').notNullable().references('integrations.id').onDelete('cascade');
     table.uuid('submission_id').notNullable().references('submissions.id');
     table.text('state').notNullable();
+    // Counts the times it was queued afresh. Only the job of the latest round may send it.
+    table.integer('round').notNullable().defaultTo(0);
     table.timestamp('queued_at').notNullable();
     table.unique(['integration_id', 'submission_id']);
   });
