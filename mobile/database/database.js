@@ -11,6 +11,8 @@ import { MIGRATIONS } from './migrations.js';
  *   Listeners hear of it once it is committed.
  */
 
+const CACHE_KILOBYTES = 32_000;
+
 const bindable = (value) =>
   typeof value === 'object' && value !== null ? JSON.stringify(value) : (value ?? null);
 
@@ -57,6 +59,8 @@ async function migrate(sqlite, migrations) {
  * @param {import('expo-sqlite').SQLiteDatabase} sqlite
  */
 export async function openDatabase(sqlite, migrations = MIGRATIONS) {
+  // Random ids scatter a pull over the indexes, which SQLite's own 2 MB cannot hold.
+  await sqlite.execAsync(`PRAGMA cache_size = -${CACHE_KILOBYTES}`);
   await migrate(sqlite, migrations);
   const queue = new Mutex();
 

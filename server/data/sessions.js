@@ -7,7 +7,8 @@ export const findSessionUser = (db, sessionId) =>
   db('sessions')
     .join('users', 'users.id', 'sessions.userId')
     .where('sessions.id', sessionId)
-    .first(USER_COLUMNS);
+    .first(USER_COLUMNS)
+    .options({ name: 'find session user' });
 
 /** Gives nothing unless the session is still good at `now`. */
 export const extendSession = (db, tokenHash, { now, expiresAt }) =>

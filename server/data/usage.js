@@ -21,6 +21,7 @@ export async function addToCount(db, { companyId, month, counter }, amount) {
   const [row] = await db('usageCounters')
     .insert({ companyId, month, [counter]: amount }, [counter])
     .onConflict(['companyId', 'month'])
-    .merge({ [counter]: db.raw('?? + ?', [`usageCounters.${counter}`, amount]) });
+    .merge({ [counter]: db.raw('?? + ?', [`usageCounters.${counter}`, amount]) })
+    .options({ name: `add to ${counter}` });
   return row[counter];
 }

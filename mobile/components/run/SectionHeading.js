@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     minHeight: TARGET.min,
   },
   name: { maxWidth: '100%' },
-  markRest: { maxWidth: '36%' },
+  markRest: { maxWidth: '40%' },
 });
