@@ -3,7 +3,13 @@ import pLimit from 'p-limit';
 
 const PRINTS_AT_ONCE = 3;
 const PRINT_TIMEOUT_MS = 180_000;
-const QUIET = ['--disable-background-networking', '--disable-component-update', '--disable-sync'];
+const QUIET = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  // Each print's window would start one more renderer, for an address bar that nobody sees.
+  '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+];
 // Chromium refuses to start as root with its sandbox on.
 const SANDBOX = process.getuid?.() === 0 ? ['--no-sandbox'] : [];
 const PDF_OPTIONS = { preferCSSPageSize: true, printBackground: true, tagged: true, outline: true };
