@@ -28,7 +28,10 @@ const HAS_CONFLICT = `inspection.id IN (
  * The newest inspections that match. Each has the `syncState` of everything under it, and the
  * status and due date of its `actions`.
  */
-export async function listInspections(sql, { status, search = '', archived = false, limit }) {
+export async function listInspections(
+  sql,
+  { status, search = '', archived, startedFrom = '', limit },
+) {
   const found = await sql.all(
     `SELECT data,
        CASE WHEN ${HAS_FAILED_WORK} THEN 'failed' WHEN ${HAS_CONFLICT} THEN 'conflict'
@@ -40,9 +43,10 @@ export async function listInspections(sql, { status, search = '', archived = fal
      FROM records inspection INDEXED BY records_by_start
      WHERE user_id = $user AND type = 'inspection' AND live AND instr(site_key, $search)
        AND ($status IS NULL OR data ->> 'status' = $status)
-       AND (data ->> 'archivedAt' IS NOT NULL) = $archived
+       AND ($archived IS NULL OR (data ->> 'archivedAt' IS NOT NULL) = $archived)
+       AND started_at >= $startedFrom
      ORDER BY started_at DESC LIMIT $limit`,
-    { status, search: looseName(search), archived, limit },
+    { status, search: looseName(search), archived, startedFrom, limit },
   );
   return found.map(({ data, syncState, actions }) => ({
     ...JSON.parse(data),

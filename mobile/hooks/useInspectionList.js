@@ -1,16 +1,27 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { isOverdue } from '@toeboard/core/actions/dueDates.js';
+import { periodStart } from '@toeboard/core/analytics/periods.js';
+import { momentOn } from '@toeboard/core/dates.js';
 import { WORKING_SET_SUBMITTED } from '@toeboard/core/sync/workingSet.js';
 import { orderBy, uniqBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
+import { ARCHIVED, THIS_MONTH } from '../constants/inspectionFilters.js';
 import { countSubmitted } from '../database/inspections.js';
 import { readValue } from '../database/values.js';
 import { STATUS_TOPICS } from '../sync/status.js';
+import { useAccount } from './useAccount.js';
 import { useToday } from './useClock.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useWorkspace } from './useWorkspace.js';
 
 const PAGE_SIZE = 50;
+
+function criteriaFor(filter, today, timeZone) {
+  if (filter === ARCHIVED) return { archived: true };
+  if (filter === THIS_MONTH)
+    return { startedFrom: momentOn(periodStart(today, 'month'), timeZone) };
+  return { status: filter, archived: false };
+}
 
 function untilFirstPage({ events, sync }) {
   let stopListening;
@@ -61,11 +72,13 @@ function useOlderInspections(params, enabled) {
  * A query for inspections, newest first: those on the device, and where they end, older ones from
  * the server. Call `loadMore` at the end of the list.
  */
-export function useInspectionList({ status = null, search = '', archived = false } = {}) {
+export function useInspectionList({ filter, search }) {
   const workspace = useWorkspace();
+  const { company } = useAccount();
   const today = useToday();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const filters = { status, search: search.trim(), archived, limit };
+  const criteria = { ...criteriaFor(filter, today, company.timeZone), search };
+  const filters = { ...criteria, limit };
 
   const local = useLocalQuery({
     key: ['inspectionList', filters],
@@ -74,10 +87,7 @@ export function useInspectionList({ status = null, search = '', archived = false
     placeholderData: keepPreviousData,
   });
   const { found, hasMore, mayHaveOlder = false } = local.data ?? {};
-  const older = useOlderInspections(
-    { status: 'submitted', search: filters.search, archived },
-    mayHaveOlder,
-  );
+  const older = useOlderInspections({ ...criteria, status: 'submitted' }, mayHaveOlder);
   const olderPages = mayHaveOlder ? older.data?.pages : undefined;
 
   const data = useMemo(() => {

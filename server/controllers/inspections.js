@@ -1,4 +1,4 @@
-import { line } from '@toeboard/core/fields.js';
+import { instant, line } from '@toeboard/core/fields.js';
 import { INSPECTION_STATUSES } from '@toeboard/core/inspections/status.js';
 import { z } from 'zod';
 import { listInspections, openInspection, setArchived } from '../logic/inspections.js';
@@ -24,6 +24,7 @@ export const INSPECTION_ROUTES = [
       search: line(),
       status: z.enum(Object.keys(INSPECTION_STATUSES)),
       archived: z.stringbool(),
+      startedFrom: instant(),
     }),
     handle: ({ services, user, query }) => listInspections(services, user, query),
   },

@@ -35,12 +35,14 @@ export const pageBy =
   };
 
 /** Newest first. Each word of `search` must be in the site, the client or the inspector's name. */
-export function searchInspections(db, user, { search = '', status, archived, ...place }, limit) {
+export function searchInspections(db, user, criteria, limit) {
+  const { search = '', status, archived, startedFrom, ...place } = criteria;
   const query = selectRecords(db, INSPECTIONS)
     .modify(visibleTo(user))
     .modify(pageBy('startedAt', 'desc', place))
     .limit(limit);
   if (status) query.where({ status });
+  if (startedFrom) query.where('startedAt', '>=', startedFrom);
   if (archived !== undefined) query.where('archivedAt', archived ? 'is not' : 'is', null);
   for (const word of search.match(/\S+/g) ?? []) {
     query.whereRaw(`strpos(site_key || ' ' || lower(inspector_name), ?) > 0`, [looseName(word)]);

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { uploadChecklist } from '@toeboard/server/test/support/checklists.js';
+import { siteWalk, uploadChecklist } from '@toeboard/server/test/support/checklists.js';
 import { anAddress, storeSigned } from '@toeboard/server/test/support/reports.js';
 import { expectAccessible } from '../support/axe.js';
 import { expect, test } from '../support/fixtures.js';
@@ -38,7 +38,9 @@ test('acceptance check 10: a site with no deficiencies shows that state', async 
   await expect(heading(app, 'No completed inspections in range')).toBeVisible();
 });
 
-test('the dashboard opens what it counts', async ({ app }) => {
+test('the dashboard opens what it counts', async ({ app, admin }) => {
+  const lastMonth = { siteName: 'Site C', startedAt: '2027-02-10T12:00:00.000Z' };
+  await storeSigned(admin, await siteWalk(admin), lastMonth);
   await app.goto('/admin');
   await expect(app.getByRole('button', { name: '2 Inspections' })).toBeVisible();
   await expectAccessible(app);
@@ -49,6 +51,13 @@ test('the dashboard opens what it counts', async ({ app }) => {
   await press(app, /^1 Overdue$/);
   await expect(app).toHaveURL(/\/actions\?overdue=true$/);
   await expect(app.getByText('Guard the edge')).toBeVisible();
+
+  await app.goBack();
+  await press(app, '2 Inspections');
+  await expect(app.getByText('Site B', { exact: true })).toBeVisible();
+  await expect(app.getByText('Site C', { exact: true })).toBeHidden();
+  await press(app, /^All$/, 'radio');
+  await expect(app.getByText('Site C', { exact: true })).toBeVisible();
 });
 
 test('an admin schedules a report for one site, sends it and deletes it', async ({

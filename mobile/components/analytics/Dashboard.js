@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatScore } from '@toeboard/core/inspections/score.js';
 import { formatCount } from '@toeboard/core/words.js';
+import { THIS_MONTH } from '../../constants/inspectionFilters.js';
 import { ROUTES } from '../../constants/routes.js';
 import { useDashboard } from '../../hooks/useAnalytics.js';
 import { Row } from '../ui/Row.js';
@@ -25,7 +26,7 @@ export function Dashboard() {
         <StatTile
           label="Inspections"
           value={countOf('inspectionsThisMonth')}
-          onPress={opens(ROUTES.home, {})}
+          onPress={opens(ROUTES.home, { status: THIS_MONTH })}
         />
         <StatTile
           label={`Avg. score${criticals}`}

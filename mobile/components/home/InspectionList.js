@@ -8,7 +8,6 @@ import { Notice } from '../ui/Notice.js';
 import { InspectionCard } from './InspectionCard.js';
 import { InspectionMenu } from './InspectionMenu.js';
 import { NoInspections } from './NoInspections.js';
-import { ARCHIVED } from './StatusFilters.js';
 
 function ListEnd({ list, ...narrowing }) {
   if (list.error) return <ErrorState error={list.error} onRetry={() => list.refetch()} />;
@@ -31,8 +30,7 @@ function ListEnd({ list, ...narrowing }) {
 
 /** `header` scrolls away with the list. */
 export function InspectionList({ filter, search, header }) {
-  const archived = filter === ARCHIVED;
-  const list = useInspectionList({ status: archived ? undefined : filter, search, archived });
+  const list = useInspectionList({ filter, search });
   const [menuFor, setMenuFor] = useState(null);
   const refresh = usePullToSync();
 

@@ -1,5 +1,5 @@
+import { ARCHIVED, THIS_MONTH } from '../../constants/inspectionFilters.js';
 import { EmptyState } from '../ui/EmptyState.js';
-import { ARCHIVED } from './StatusFilters.js';
 
 function describe({ filter, search }) {
   if (search) {
@@ -19,7 +19,7 @@ function describe({ filter, search }) {
   if (filter) {
     return {
       icon: 'filter',
-      title: 'No inspections with this status',
+      title: `No inspections ${filter === THIS_MONTH ? 'this month' : 'with this status'}`,
       message: 'Choose All to see the others.',
     };
   }

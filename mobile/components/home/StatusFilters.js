@@ -1,19 +1,23 @@
 import { INSPECTION_STATUSES } from '@toeboard/core/inspections/status.js';
+import { ARCHIVED, THIS_MONTH } from '../../constants/inspectionFilters.js';
 import { Chip } from '../ui/Chip.js';
 import { ChipRow } from '../ui/ChipRow.js';
 
-export const ARCHIVED = 'archived';
-
 export const STATUS_FILTERS = [
   { value: undefined, label: 'All' },
+  { value: THIS_MONTH, label: 'This month' },
   ...Object.entries(INSPECTION_STATUSES).map(([value, { label }]) => ({ value, label })),
   { value: ARCHIVED, label: 'Archived' },
 ];
 
 export function StatusFilters({ value, onChange }) {
+  // The dashboard links to this month's. It is no status, so its chip shows only while chosen.
+  const shown = STATUS_FILTERS.filter(
+    (filter) => filter.value !== THIS_MONTH || value === THIS_MONTH,
+  );
   return (
     <ChipRow role="radiogroup" aria-label="Status">
-      {STATUS_FILTERS.map((filter) => (
+      {shown.map((filter) => (
         <Chip
           key={filter.label}
           role="radio"
