@@ -57,11 +57,13 @@ export default defineConfig([
   expo,
   {
     languageOptions: { ecmaVersion: 'latest' },
+    settings: { 'import/cache': { lifetime: Infinity }, 'import/ignore': ['node_modules'] },
     rules: {
       eqeqeq: 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // Its default builds the whole import graph again for each file, which takes minutes.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'never' }],
