@@ -1,6 +1,10 @@
 import { reportHtml } from '@toeboard/core/reports/html/report.js';
+import pLimit from 'p-limit';
 import { printPdf } from './pdf.js';
 import { reportDocx } from './word/report.js';
+
+// Word files are built in this process, so more at once would only take more memory.
+const inTurn = pLimit(2);
 
 /**
  * @param {import('@toeboard/core/reports/model.js').Report} report
@@ -9,5 +13,5 @@ import { reportDocx } from './word/report.js';
  */
 export const renderReport = (printer, { report, images, format }) =>
   format === 'docx'
-    ? reportDocx(report, images)
+    ? inTurn(reportDocx, report, images)
     : printPdf(printer, (imageUrl) => reportHtml(report, imageUrl), images);
