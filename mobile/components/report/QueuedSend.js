@@ -1,4 +1,5 @@
 import { confirm } from '../../services/confirm.js';
+import { canRetrySend } from '../../utils/canRetrySend.js';
 import { Button } from '../ui/Button.js';
 import { Notice } from '../ui/Notice.js';
 import { Row } from '../ui/Row.js';
@@ -29,7 +30,7 @@ export function QueuedSend({ send, onRetry, onDiscard }) {
     >
       <Text variant="detail">{`${describeChoices(send)}, to ${recipients.join(', ')}`}</Text>
       <Row wrap>
-        {error && <Button variant="secondary" title="Retry" onPress={() => onRetry(id)} />}
+        {canRetrySend(send) && <Button variant="secondary" title="Retry" onPress={() => onRetry(id)} />}
         <Button variant="secondary" title="Cancel send" onPress={cancel} />
       </Row>
     </Notice>

@@ -1,5 +1,6 @@
 import { useSends } from '../../hooks/useSends.js';
 import { confirm } from '../../services/confirm.js';
+import { canRetrySend } from '../../utils/canRetrySend.js';
 import { FailureCard } from './FailureCard.js';
 
 export function FailedSend({ send }) {
@@ -21,7 +22,7 @@ export function FailedSend({ send }) {
       what={send.request.kind === 'courtesy' ? 'Courtesy copy not sent' : 'Report not sent'}
       buttons={[
         { title: 'Discard', variant: 'danger', onPress: askToDiscard },
-        { title: 'Retry', onPress: () => retry(send.id) },
+        canRetrySend(send) && { title: 'Retry', onPress: () => retry(send.id) },
       ]}
     />
   );
