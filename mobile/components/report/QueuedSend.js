@@ -30,7 +30,9 @@ export function QueuedSend({ send, onRetry, onDiscard }) {
     >
       <Text variant="detail">{`${describeChoices(send)}, to ${recipients.join(', ')}`}</Text>
       <Row wrap>
-        {canRetrySend(send) && <Button variant="secondary" title="Retry" onPress={() => onRetry(id)} />}
+        {canRetrySend(send) && (
+          <Button variant="secondary" title="Retry" onPress={() => onRetry(id)} />
+        )}
         <Button variant="secondary" title="Cancel send" onPress={cancel} />
       </Row>
     </Notice>

@@ -61,9 +61,11 @@ export function RunToolbar(outline) {
           )}
         </Row>
       )}
-      <Sheet visible={sheet.visible} title="Sections" onClose={sheet.close}>
-        <RunOutline {...outline} onChosen={sheet.close} />
-      </Sheet>
+      {sheet.visible && (
+        <Sheet visible title="Sections" onClose={sheet.close}>
+          <RunOutline {...outline} onChosen={sheet.close} />
+        </Sheet>
+      )}
     </>
   );
 }

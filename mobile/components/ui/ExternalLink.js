@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { linkProps } from '../../services/links';
 import { SPACE, TARGET } from '../../styles/scales.js';
@@ -6,7 +7,7 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /** A link that leaves the app, such as a citation. With no address it is plain text. */
-export function ExternalLink({ url, label }) {
+export const ExternalLink = memo(function ExternalLink({ url, label }) {
   if (!url) {
     return label ? (
       <Text variant="label" color="muted">
@@ -22,7 +23,7 @@ export function ExternalLink({ url, label }) {
       <Icon name="open-outline" size={16} color="primary" />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   link: {

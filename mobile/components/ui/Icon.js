@@ -1,8 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../styles/theme.js';
 
-export function Icon({ name, size = 22, color = 'muted' }) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'muted' }) {
   const colors = useTheme();
   // The box holds the icon's place while its font loads.
   return (
@@ -10,4 +11,4 @@ export function Icon({ name, size = 22, color = 'muted' }) {
       <Ionicons name={name} size={size} color={colors[color]} />
     </View>
   );
-}
+});

@@ -1,9 +1,10 @@
 import { clamp } from 'es-toolkit';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS } from '../../styles/scales.js';
 import { themedStyles, useTheme } from '../../styles/theme.js';
 
-export function ProgressBar({ label, value, max = 1, tone = 'primary' }) {
+export const ProgressBar = memo(function ProgressBar({ label, value, max = 1, tone = 'primary' }) {
   const styles = useStyles();
   const colors = useTheme();
   const percent = max > 0 ? clamp(Math.round((100 * value) / max), 0, 100) : 0;
@@ -20,7 +21,7 @@ export function ProgressBar({ label, value, max = 1, tone = 'primary' }) {
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   track: { overflow: 'hidden', borderRadius: RADIUS.pill, backgroundColor: colors.track },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import { usePageTitle } from '../../hooks/usePageTitle.js';
 import { layout, useIsWide } from '../../styles/layout.js';
@@ -31,17 +32,12 @@ export function Screen({
 }) {
   const navigation = useNavigation();
   const isWide = useIsWide();
+  const leave = useCallback(() => goBack(navigation), [navigation]);
   usePageTitle(title);
 
   return (
     <Page aboveTabs={large && !isWide}>
-      <ScreenHeader
-        {...header}
-        title={title}
-        large={large}
-        wide={wide}
-        onBack={onBack ?? (() => goBack(navigation))}
-      />
+      <ScreenHeader {...header} title={title} large={large} wide={wide} onBack={onBack ?? leave} />
       <OfflineBanner wide={wide} />
       {scroll ? (
         <ScrollBody ref={scrollRef} wide={wide} onRefresh={onRefresh} refreshing={refreshing}>

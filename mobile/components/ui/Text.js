@@ -1,4 +1,5 @@
 import { mapValues } from 'es-toolkit';
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { themedStyles } from '../../styles/theme.js';
 import { TYPE } from '../../styles/type.js';
@@ -9,7 +10,13 @@ const HEADINGS = {
 };
 
 /** @param {{ variant?: keyof typeof TYPE, color?: string }} props `color` is a key of the theme. */
-export function Text({ variant = 'body', color = 'text', center, style, ...props }) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'text',
+  center,
+  style,
+  ...props
+}) {
   const inks = useInks();
   return (
     <NativeText
@@ -18,7 +25,7 @@ export function Text({ variant = 'body', color = 'text', center, style, ...props
       style={[styles.text, styles[variant], inks[color], center && styles.center, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...TYPE,
