@@ -4,18 +4,29 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Mark } from '../components/ui/Mark.js';
 import { Row } from '../components/ui/Row.js';
 import { Text } from '../components/ui/Text.js';
+import { ROUTES } from '../constants/routes.js';
 import { SPACE, TARGET } from '../styles/scales.js';
 import { themedStyles } from '../styles/theme.js';
 import { openTab } from '../utils/openTab.js';
 import { TabButton } from './TabButton.js';
+import { SCREENS } from './screens.js';
 import { TABS } from './tabs.js';
 import { usePermitted } from './usePermitted.js';
+
+const AREAS_UNDER_MORE = ['profile', 'plan', 'sync', 'support'];
+
+/** Before any tab has been opened, as after a reload: the one that a screen belongs to. */
+function tabOver(route) {
+  const [area] = SCREENS.find(({ name }) => name === route?.name)?.path.split('/') ?? [];
+  if (AREAS_UNDER_MORE.includes(area)) return ROUTES.more;
+  return TABS.find(({ path }) => path === area)?.name ?? ROUTES.home;
+}
 
 /** The tabs of a wide screen. `state` and `navigation` are the root stack's. */
 export function SideBar({ state, navigation }) {
   const styles = useStyles();
   const tabs = usePermitted(TABS);
-  const current = getFocusedRouteNameFromRoute(state.routes[0]) ?? tabs[0].name;
+  const current = getFocusedRouteNameFromRoute(state.routes[0]) ?? tabOver(state.routes[1]);
   return (
     <SafeAreaView role="navigation" edges={['top', 'bottom', 'left']} style={styles.bar}>
       <Row style={styles.brand}>
