@@ -1,5 +1,6 @@
 import { RESULTS } from '@toeboard/core/inspections/results.js';
 import { counted } from '@toeboard/core/words.js';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useRun } from '../../hooks/useRun.js';
@@ -14,12 +15,27 @@ import { Touchable } from '../ui/Touchable.js';
 
 const BULK_ANSWERS = { compliant: 'checkmark-circle-outline', na: 'remove-circle-outline' };
 
-/** A section's name and progress, with "Mark the rest". With `onPress` the name opens a menu. */
-export function SectionHeading({ section, onPress }) {
-  const { results, isReadOnly, answerAll } = useRun();
+function MarkRestSheet({ section, onClose }) {
+  const { results, answerAll } = useRun();
+  const rest = unansweredIn(section, results);
+  return (
+    <MenuSheet
+      visible
+      title={section.name}
+      onClose={onClose}
+      items={Object.entries(BULK_ANSWERS).map(([result, icon]) => ({
+        title: `Mark ${counted(rest.length, 'unanswered item')} ${RESULTS[result].label}`,
+        icon,
+        color: RESULTS[result].tone,
+        onPress: () => answerAll(rest, result),
+      }))}
+    />
+  );
+}
+
+const Heading = memo(function Heading({ section, restCount, isReadOnly, onPress }) {
   const sheet = useDisclosure();
   const total = section.items.length;
-  const rest = unansweredIn(section, results);
   const Title = onPress ? Touchable : View;
   const menu = onPress && { onPress, 'aria-label': `${section.name}. Jump to a section` };
 
@@ -33,11 +49,11 @@ export function SectionHeading({ section, onPress }) {
           {menu && <Icon name="chevron-down" size={18} color="text" />}
         </Row>
         {total > 0 && (
-          <Text variant="detail" color="muted">{`${total - rest.length} of ${total}`}</Text>
+          <Text variant="detail" color="muted">{`${total - restCount} of ${total}`}</Text>
         )}
       </Title>
-      {total > 0 && rest.length === 0 && <Icon name="checkmark-circle" color="success" />}
-      {rest.length > 0 && !isReadOnly && (
+      {total > 0 && restCount === 0 && <Icon name="checkmark-circle" color="success" />}
+      {restCount > 0 && !isReadOnly && (
         <Button
           variant="link"
           title="Mark the rest…"
@@ -46,21 +62,16 @@ export function SectionHeading({ section, onPress }) {
           style={styles.markRest}
         />
       )}
-      {sheet.visible && (
-        <MenuSheet
-          visible
-          title={section.name}
-          onClose={sheet.close}
-          items={Object.entries(BULK_ANSWERS).map(([result, icon]) => ({
-            title: `Mark ${counted(rest.length, 'unanswered item')} ${RESULTS[result].label}`,
-            icon,
-            color: RESULTS[result].tone,
-            onPress: () => answerAll(rest, result),
-          }))}
-        />
-      )}
+      {sheet.visible && <MarkRestSheet section={section} onClose={sheet.close} />}
     </Row>
   );
+});
+
+/** A section's name and progress, with "Mark the rest". With `onPress` the name opens a menu. */
+export function SectionHeading(props) {
+  const { results, isReadOnly } = useRun();
+  const restCount = unansweredIn(props.section, results).length;
+  return <Heading {...props} restCount={restCount} isReadOnly={isReadOnly} />;
 }
 
 const styles = StyleSheet.create({

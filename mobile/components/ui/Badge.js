@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../styles/scales.js';
 import { useTheme } from '../../styles/theme.js';
@@ -5,7 +6,7 @@ import { Icon } from './Icon.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
 
-export function Badge({ label, tone = 'neutral', icon }) {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }) {
   const colors = useTheme();
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
@@ -15,7 +16,7 @@ export function Badge({ label, tone = 'neutral', icon }) {
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {
