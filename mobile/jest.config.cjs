@@ -13,6 +13,7 @@ const UNCOMPILED = [
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: 2,
   projects: presets.map(({ watchPlugins, ...preset }) => ({
     ...preset,
     testMatch: ['<rootDir>/test/*.test.js'],
