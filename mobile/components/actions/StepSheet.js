@@ -13,9 +13,9 @@ import { CloseOutTiles } from './CloseOutTiles.js';
 import { ACTION_STEPS } from './actionSteps.js';
 
 function CloseOutPhotos({ action }) {
-  const { sources, error } = useCloseOutPhotos(action);
+  const { sources } = useCloseOutPhotos(action);
   return (
-    <Field label="Close-out photos" error={error?.message}>
+    <Field label="Close-out photos">
       <Row wrap>
         {sources.map((source) => (
           <SourceTile key={source.title} {...source} />
