@@ -1,5 +1,4 @@
 import { pick, pickBy } from 'es-toolkit';
-import { versionIdsOf } from './checklists.js';
 import { atSite, pageBy, visibleTo, withinReachOf } from './inspections.js';
 import { SEVERITY, TAG } from './outcomes.js';
 import { inSnapshot } from './records.js';
@@ -12,7 +11,8 @@ import { inSnapshot } from './records.js';
  * @property {string} [until] A moment, left out.
  * @property {number[]} [tags] Of the items that cite the chosen standard.
  * @property {number} [severity]
- * @property {string} [site] And likewise `groupId`, `checklistId` and `inspectorId`.
+ * @property {string[]} [checklistIds] Values, since PostgreSQL plans badly for a subquery.
+ * @property {string} [site] And likewise `groupId` and `inspectorId`.
  */
 
 const MOST_ROWS = 100;
@@ -31,14 +31,14 @@ export const inAnalysis = (db, read) =>
   });
 
 function outcomes(db, selection) {
-  const { user, since = '-infinity', until = 'infinity', site, checklistId } = selection;
+  const { user, since = '-infinity', until = 'infinity', site, checklistIds } = selection;
   const query = db({ inspections: 'outcomes' })
     .modify(withinReachOf(user))
     .where('completedAt', '>=', since)
     .where('completedAt', '<', until)
     .where(pickBy(pick(selection, ['groupId', 'inspectorId']), Boolean));
   if (site) query.modify(atSite(site));
-  if (checklistId) query.whereRaw('checklist_id = any(array ?)', [versionIdsOf(db, checklistId)]);
+  if (checklistIds) query.whereIn('checklistId', checklistIds);
   return query;
 }
 

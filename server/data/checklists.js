@@ -42,11 +42,9 @@ export async function findChecklists(db, companyId, ids) {
   return found;
 }
 
-/** A subquery: the ids of every version of the checklist that `id` belongs to. */
-export const versionIdsOf = (db, id) =>
-  db('checklists')
-    .select('id')
-    .where('seriesId', db('checklists').select('seriesId').where({ id }));
+/** The ids of every version of the checklist that `id` belongs to. */
+export const listVersionIds = (db, id) =>
+  db('checklists').pluck('id').where('seriesId', db('checklists').select('seriesId').where({ id }));
 
 /** The newest version of each built-in file. Other loaders wait until `trx` ends. */
 export async function lockBuiltIns(trx) {

@@ -1,7 +1,7 @@
 import { citesStandard } from '@toeboard/core/analytics/standards.js';
 import { addCalendarDays, momentOn } from '@toeboard/core/dates.js';
 import { listUsedChecklistIds } from '../data/analytics.js';
-import { findChecklists } from '../data/checklists.js';
+import { findChecklists, listVersionIds } from '../data/checklists.js';
 import { findCompany } from '../data/companies.js';
 import { tagOf } from '../data/outcomes.js';
 
@@ -22,6 +22,7 @@ export async function selectionFor(db, user, { from, to, standard, ...filter }) 
     user,
     timeZone,
     items,
+    checklistIds: filter.checklistId && (await listVersionIds(db, filter.checklistId)),
     since: from && momentOn(from, timeZone),
     until: to && momentOn(addCalendarDays(to, 1), timeZone),
     tags: standard && items.filter((item) => citesStandard(item, standard)).map(tagOf),
