@@ -2,9 +2,8 @@ import { tz, TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
-// A calendar date (`YYYY-MM-DD`) parses as midnight UTC, so it is only ever reckoned in UTC.
-export const IN_UTC = { in: tz('UTC') };
 const ISO_DATE = 'yyyy-MM-dd';
 
 /**
@@ -24,18 +23,25 @@ export function momentOn(date, timeZone, hour = 0) {
   return new Date(new TZDate(year, month - 1, day, hour, timeZone)).toISOString();
 }
 
-export const addCalendarDays = (date, days) => format(addDays(date, days, IN_UTC), ISO_DATE);
+// A calendar date (`YYYY-MM-DD`) is parsed and formatted in the system time zone. The result is
+// the same in every zone and needs no Intl call, which is slow on phones.
 
-export const calendarDaysBetween = (from, to) => differenceInCalendarDays(to, from, IN_UTC);
+export const addCalendarDays = (date, days) => format(addDays(parseISO(date), days), ISO_DATE);
+
+export const calendarDaysBetween = (from, to) =>
+  differenceInCalendarDays(parseISO(to), parseISO(from));
+
+/** @param {string} pattern A date-fns pattern. */
+export const formatCalendarDate = (date, pattern) => format(parseISO(date), pattern);
 
 /** `Jan 7`, with the year unless it is that of `today`. */
 export function formatDate(date, today) {
   const isThisYear = date.slice(0, 4) === today?.slice(0, 4);
-  return format(date, isThisYear ? 'MMM d' : 'MMM d, yyyy', IN_UTC);
+  return formatCalendarDate(date, isThisYear ? 'MMM d' : 'MMM d, yyyy');
 }
 
 /** `January 7, 2027` */
-export const formatLongDate = (date) => format(date, 'MMMM d, yyyy', IN_UTC);
+export const formatLongDate = (date) => formatCalendarDate(date, 'MMMM d, yyyy');
 
 /** `4:00 PM` */
 export const formatTime = (moment, timeZone) => formatMoment(moment, 'h:mm a', timeZone);

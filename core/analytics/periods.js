@@ -1,9 +1,10 @@
 import { add } from 'date-fns/add';
+import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
-import { addCalendarDays, calendarDaysBetween, dateIn, formatMoment, IN_UTC } from '../dates.js';
+import { addCalendarDays, calendarDaysBetween, dateIn, formatCalendarDate } from '../dates.js';
 
 /** @typedef {'day' | 'week' | 'month' | 'year'} Unit Weeks start on Monday. */
 
@@ -17,7 +18,7 @@ const UNITS = {
 
 /** The first day of the period that holds `date`, or of the one `offset` periods on. */
 export const periodStart = (date, unit, offset = 0) =>
-  dateIn(add(UNITS[unit].startOf(date, IN_UTC), { [`${unit}s`]: offset }), 'UTC');
+  dateIn(add(UNITS[unit].startOf(parseISO(date)), { [`${unit}s`]: offset }));
 
 /** The last whole period before the one that holds `date`. */
 export const previousPeriod = (date, unit) => ({
@@ -41,5 +42,5 @@ export function trendLabels({ trend, trendUnit }) {
   const needsYear =
     trendUnit === 'month' && calendarDaysBetween(trend[0].date, trend.at(-1).date) >= 365;
   const pattern = needsYear ? 'MMM yyyy' : UNITS[trendUnit].pattern;
-  return trend.map(({ date }) => formatMoment(date, pattern, 'UTC'));
+  return trend.map(({ date }) => formatCalendarDate(date, pattern));
 }

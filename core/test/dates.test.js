@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { defaultDueDate, isOverdue } from '../actions/dueDates.js';
+import { periodStart } from '../analytics/periods.js';
 import {
   addCalendarDays,
   calendarDaysBetween,
@@ -26,8 +27,16 @@ for (const deviceZone of ['America/Los_Angeles', 'Pacific/Auckland']) {
     assert.equal(formatDate('2027-01-01', '2027-06-01'), 'Jan 1');
     assert.equal(formatDate('2026-12-31', '2027-06-01'), 'Dec 31, 2026');
     assert.equal(formatLongDate('2027-01-01'), 'January 1, 2027');
+    assert.equal(periodStart('2027-01-01', 'month', -1), '2026-12-01');
   });
 }
+
+test('calendar arithmetic is correct across a daylight saving change that skips midnight', () => {
+  process.env.TZ = 'America/Santiago';
+  assert.equal(addCalendarDays('2024-09-07', 1), '2024-09-08');
+  assert.equal(addCalendarDays('2024-09-08', -1), '2024-09-07');
+  assert.equal(calendarDaysBetween('2024-09-08', '2024-09-09'), 1);
+});
 
 test('the worse a finding, the sooner its action is due', () => {
   assert.deepEqual(
