@@ -47,7 +47,7 @@ const TESTS = {
   inspectionId: (inspectionId) => (row) => row.inspectionId === inspectionId,
   site(site) {
     const prefix = namesakePrefixOf(site);
-    return ({ siteKey }) => siteKey === site || (prefix !== null && siteKey.startsWith(prefix));
+    return ({ siteKey }) => (prefix ? siteKey.startsWith(prefix) : siteKey === site);
   },
   search(search) {
     const words = searchWordsOf(search);

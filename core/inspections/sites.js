@@ -1,16 +1,18 @@
 import { untrimmed } from '../fields.js';
 
+// `line()` replaces tabs in names, so a site key can never be mistaken for a site name.
+const KEY_SEPARATOR = '\t';
+
 /** A name with its case and spacing taken out, for matching. */
 export const looseName = (name) => name.normalize('NFKC').toLowerCase().replace(/\s+/g, '');
 
 /** Two inspections are of the same site when this is equal. */
-export const siteKeyOf = ({ client, siteName }) => `${looseName(siteName)} ${looseName(client)}`;
+export const siteKeyOf = ({ client, siteName }) =>
+  looseName(siteName) + KEY_SEPARATOR + looseName(client);
 
-/** A site's name, whoever the client, or one site's key, which ends in a space if it has no client. */
+/** A site name, for any client, or a site key, which ends in the separator if it has no client. */
 export const siteFilter = () => untrimmed(1000);
 
-/** How the keys of the sites named `site` begin. Null if that is itself the key of one site. */
-export function namesakePrefixOf(site) {
-  const prefix = siteKeyOf({ siteName: site, client: '' });
-  return prefix === site ? null : prefix;
-}
+/** The common prefix of the keys of all sites named `site`. Null if `site` is itself a key. */
+export const namesakePrefixOf = (site) =>
+  site.includes(KEY_SEPARATOR) ? null : siteKeyOf({ siteName: site, client: '' });

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createMemoryServer } from '../../test/support/memoryServer.js';
 import { expectText, fill, openApp, press } from './support/openApp.js';
 
-const PIER = { site: 'pier4 ', siteName: 'Pier 4', client: '' };
-const MILL = { site: 'millstreet ', siteName: 'Mill Street', client: '' };
+const PIER = { site: 'pier4\t', siteName: 'Pier 4', client: '' };
+const MILL = { site: 'millstreet\t', siteName: 'Mill Street', client: '' };
 const FALLS = { standard: '29 CFR 1926.501', section: 'Fall protection' };
 const SCORES = { inspectionCount: 2, averageScore: 88.44, criticalCount: 1 };
 const ANALYTICS = {

@@ -14,7 +14,7 @@ export const visibleTo = (user) => (query) =>
 /** @param {string} site A site's name, whoever the client, or one site's key. */
 export const atSite = (site) => (query) => {
   const prefix = namesakePrefixOf(site);
-  if (prefix) query.whereRaw('(site_key = ? or starts_with(site_key, ?))', [site, prefix]);
+  if (prefix) query.whereRaw('starts_with(site_key, ?)', [prefix]);
   else query.where('siteKey', site);
 };
 

@@ -72,6 +72,22 @@ test("a site with no client is not mixed with a client's site of that name", asy
   assert.deepEqual(titlesOf(filterActions(actions, filter, '2027-01-07')), ['Ours']);
 });
 
+test('a site key and a site name with the same letters select different sites', async () => {
+  const owner = await server.signUp({ plan: 'full' });
+  await raiseActions(owner, [{ title: 'Rail' }], { siteName: 'Pier 4', client: 'East' });
+  await raiseActions(owner, [{ title: 'Cord' }], { siteName: 'Pier 4 East', client: '' });
+  const { actions } = await owner.ok.get('/actions');
+  const cases = [
+    [{ site: actions.find(({ title }) => title === 'Rail').siteKey }, ['Rail']],
+    [{ site: 'pier4 east' }, ['Cord']],
+  ];
+
+  for (const [filter, expected] of cases) {
+    assert.deepEqual(await list(owner, filter), expected);
+    assert.deepEqual(titlesOf(filterActions(actions, filter, '2027-01-07')), expected);
+  }
+});
+
 test('a filter that makes no sense is refused by name', async () => {
   const { body } = await admin.get('/actions', { status: 'done', dueTo: '2027-02-30' }).expect(422);
   assert.deepEqual(Object.keys(body.error.fields), ['status', 'dueTo']);

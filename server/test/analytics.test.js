@@ -40,7 +40,7 @@ test('the figures follow late edits, reopening, finishing again and archiving', 
   assert.deepEqual(await criticalFigures(), [1, 0, 75]);
   const { sites } = await admin.ok.get('/analytics/choices');
   assert.deepEqual(sites, [
-    { site: 'pier4 samplebuilders', siteName: 'Pier 4', client: 'Sample Builders' },
+    { site: 'pier4\tsamplebuilders', siteName: 'Pier 4', client: 'Sample Builders' },
   ]);
 });
 

@@ -121,12 +121,12 @@ const CASES = {
   'a first day': [{ from: '2026-12-05' }, { inspection: ({ date }) => date >= '2026-12-05' }],
   'a last day': [{ to: '2026-09-15' }, { inspection: ({ date }) => date <= '2026-09-15' }],
   'a group': [{ groupId: north.id }, { inspection: inNorth }],
-  "a site's name": [{ site: 'pier  4' }, { inspection: ({ site }) => site.startsWith('pier4 ') }],
+  "a site's name": [{ site: 'pier  4' }, { inspection: ({ site }) => site.startsWith('pier4\t') }],
   "one client's site": [
-    { site: 'pier4 harborworks' },
-    { inspection: ({ site }) => site === 'pier4 harborworks' },
+    { site: 'pier4\tharborworks' },
+    { inspection: ({ site }) => site === 'pier4\tharborworks' },
   ],
-  'a site with no client': [{ site: 'pier4 ' }, { inspection: ({ site }) => site === 'pier4 ' }],
+  'a site with no client': [{ site: 'pier4\t' }, { inspection: ({ site }) => site === 'pier4\t' }],
   'a checklist, in all its versions': [
     { checklistId: newEdges.id },
     { inspection: ({ title }) => title === edges.title },

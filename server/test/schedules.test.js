@@ -106,7 +106,7 @@ test("a bad schedule is refused by field, and another company's is not found", a
 });
 
 test("a schedule for a site with no client leaves out a client's site of that name", async () => {
-  const { admin, schedule } = await aSchedule({ filterJson: { site: 'pier4 ' } });
+  const { admin, schedule } = await aSchedule({ filterJson: { site: 'pier4\t' } });
   const checklist = await uploadChecklist(admin, [2, 2]);
   for (const client of ['', 'Northline']) {
     const startedAt = '2027-03-02T15:00:00.000Z';
