@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { Problem } from '@toeboard/core/problems.js';
 import { aSignedInspection } from '@toeboard/core/test/support/signedInspection.js';
 import { createMemoryServer } from '../../test/support/memoryServer.js';
+import { App } from '../App.js';
 import { openLink } from '../services/links';
 import { shareFile } from '../services/sharing';
 import { expectText, fill, openApp, press } from './support/openApp.js';
@@ -25,7 +26,13 @@ async function openReport({ company, routes, ...options } = {}) {
     path: `inspections/${inspection.id}/report`,
   });
   await screen.findByRole('button', { name: 'Submit' });
-  return { ...services, stored: () => server.store.content(server.user, inspection.id).inspection };
+  return {
+    ...services,
+    services,
+    server,
+    inspection,
+    stored: () => server.store.content(server.user, inspection.id).inspection,
+  };
 }
 
 async function openPreview() {
@@ -46,6 +53,51 @@ it("checks the recipients, and only warns of the contact's missing signature", a
   await expectText('Emailed to 2 recipients.');
   await expectText('Standard report, Word');
   expect(stored().status).toBe('submitted');
+});
+
+/** Unmounts the app and starts it again on the same device, at the same address. */
+function restartApp(services) {
+  screen.unmount();
+  render(<App services={services} />);
+}
+
+it('restores the recipients and format that were entered before leaving', async () => {
+  const { services } = await openReport();
+  await fill({ Recipients: 'owner@example.com, safety@example.com' });
+  await press('Word', 'tab');
+
+  restartApp(services);
+
+  await expectText('owner@example.com');
+  await expectText('safety@example.com');
+  expect(screen.getByRole('tab', { name: 'Word' })).toBeSelected();
+});
+
+it("replaces the contact's previous address in restored recipients", async () => {
+  const { services, server, inspection } = await openReport();
+  await fill({ Recipients: 'owner@example.com' });
+  server.store.write(inspection.id, [
+    { type: 'inspection', id: inspection.id, correctedContactEmail: 'corrected@example.com' },
+  ]);
+
+  restartApp(services);
+
+  await screen.findByLabelText('Remove corrected@example.com');
+  await screen.findByLabelText('Remove owner@example.com');
+  expect(screen.queryByLabelText(`Remove ${inspection.contactEmail}`)).toBeNull();
+});
+
+it('does not restore the recipients of a report that has been sent', async () => {
+  const { services } = await openReport();
+  await fill({ Recipients: 'owner@example.com' });
+  await press('Submit');
+  await expectText('Emailed to 2 recipients.');
+
+  restartApp(services);
+  await press('Send again');
+
+  await screen.findByLabelText('Recipients');
+  expect(screen.queryByLabelText('Remove owner@example.com')).toBeNull();
 });
 
 it('previews, prints, shares and queues a report offline, and sends it on reconnecting', async () => {
