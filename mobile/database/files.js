@@ -50,16 +50,22 @@ const IS_NEEDED = `EXISTS (
   CROSS JOIN records inspection
     ON inspection.user_id = $user AND inspection.id = records.inspection_id
   WHERE records.user_id = $user AND records.sha256 = files.sha256 AND (
-    records.sync_state <> 'synced' OR records.data ->> 'updatedAt' >= $storedBefore
+    records.sync_state <> 'synced'
+    OR records.id IN (SELECT data ->> 'recordId' FROM conflicts WHERE user_id = $user)
     OR files.upload_state <> 'uploaded' AND NOT records.data ->> 'deleted'
     OR records.live AND (inspection.data ->> 'submittedAt' IS NULL OR stored_at > $copiesSince)))`;
+
+// A file that was stored again after the removal is about to get a new record.
+const WAS_REMOVED = `EXISTS (
+  SELECT 1 FROM records WHERE user_id = $user AND records.sha256 = files.sha256
+    AND data ->> 'deleted' AND data ->> 'updatedAt' >= stored_at)`;
 
 /** Forgets the files that nothing needs, and gives their hashes. */
 export async function forgetUnusedFiles(sql, { storedBefore, copiesSince, logoSha256 }) {
   const unused = await sql.all(
     `DELETE FROM files
-     WHERE user_id = $user AND stored_at < $storedBefore AND sha256 IS NOT $logoSha256
-       AND NOT ${IS_NEEDED}
+     WHERE user_id = $user AND sha256 IS NOT $logoSha256
+       AND (stored_at < $storedBefore OR ${WAS_REMOVED}) AND NOT ${IS_NEEDED}
      RETURNING sha256`,
     { storedBefore, copiesSince, logoSha256 },
   );

@@ -7,7 +7,6 @@ const fileNamed = (name) => new File(folder(), name);
 /** Photos by name, where the system does not clear them as it does the cache. */
 export const files = {
   has: async (name) => fileNamed(name).exists,
-  read: (name) => fileNamed(name).bytes(),
   uriOf: async (name) => fileNamed(name).uri,
   formPartOf: async (name) => ({ uri: fileNamed(name).uri, name, type: 'image/jpeg' }),
 

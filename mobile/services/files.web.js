@@ -21,7 +21,6 @@ const has = async (name) => (await fileNamed(name).catch(nullIfMissing))?.size >
 /** Photos by name, in the origin's private file system. */
 export const files = {
   has,
-  read: async (name) => new Uint8Array(await (await fileNamed(name)).arrayBuffer()),
   formPartOf: fileNamed,
 
   async uriOf(name) {

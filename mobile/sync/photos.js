@@ -4,7 +4,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { StorageError } from '../database/StorageError.js';
 import { forgetUnusedFiles, putFile } from '../database/files.js';
 
-// Long enough to write the comment that a close-out photo waits for.
+// A file is stored before the record that references it is saved.
 const GRACE_MINUTES = 60;
 const KEEP_COPIES_DAYS = 30;
 
@@ -35,7 +35,6 @@ export function createPhotos({ api, db, clock, services, userId }, account) {
   return {
     nameOf,
     uriOf: async (sha256, options) => files.uriOf(await locate(sha256, options)),
-    read: async (sha256, options) => files.read(await locate(sha256, options)),
 
     /** Keeps a new photo. It is uploaded once a record names the hash that this returns. */
     async store(bytes) {

@@ -20,7 +20,6 @@ function createMemoryFiles() {
   return {
     stored,
     has: async (name) => stored.has(name),
-    read: async (name) => stored.get(name),
     write: async (name, bytes) => void stored.set(name, bytes),
     remove: async (name) => void stored.delete(name),
     formPartOf: async (name) => new Blob([stored.get(name)], { type: 'image/jpeg' }),

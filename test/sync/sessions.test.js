@@ -98,7 +98,7 @@ test("another company's user on the same device sees and sends none of it", asyn
   await phone.sync();
   assert.deepEqual(await phone.list(), []);
   assert.deepEqual(await phone.counts(), ALL_BACKED_UP);
-  await assert.rejects(phone.workspace.photos.read(sha256), { code: 'not_found' });
+  await assert.rejects(phone.workspace.photos.uriOf(sha256), { code: 'not_found' });
 
   assert.equal((await firstUsersSync.now()).code, 'unauthorized');
   assert.deepEqual(phone.sent(/POST \/(sync|media)/), []);
