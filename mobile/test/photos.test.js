@@ -2,8 +2,9 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { App } from '../App.js';
+import { aCompany } from './support/actions.js';
 import { anImageFile, cameraPermission, imageIn, takePictureAsync } from './support/images.js';
-import { expectText, fill, press } from './support/openApp.js';
+import { expectText, fill, openApp, press } from './support/openApp.js';
 import { answer, draw, openInspection } from './support/walk.js';
 
 jest.mock('expo-image-picker');
@@ -63,7 +64,7 @@ test('HEIC named .jpg is converted, and what cannot be decoded is refused', asyn
   expect(screen.getAllByText(/That image couldn't be read/)[0]).toBeOnTheScreen();
 });
 
-test('of three photos taken and two removed, one is uploaded and counted', async () => {
+test('of three photos taken and two removed, one is uploaded, stored and counted', async () => {
   const { server, services, expectStored } = await openEditor();
   services.network.setConnected(false);
 
@@ -85,6 +86,7 @@ test('of three photos taken and two removed, one is uploaded and counted', async
     photos: [{ remoteKey: expect.any(String) }],
   });
   expect(server.requests.filter(({ path }) => path === '/media')).toHaveLength(1);
+  await waitFor(() => expect(services.files.stored.size).toBe(1));
 });
 
 test('after a capture that never returns, the camera works again and the note is there', async () => {
@@ -163,4 +165,38 @@ test('a caption and marks are saved beside a photo, whose bytes stay as they wer
   await expectStored({
     photos: [{ sha256: photos[0].sha256, caption: 'East edge', marks: 'M100 100L500 500' }],
   });
+});
+
+async function openCloseOutCamera() {
+  const { server, visit } = aCompany();
+  const { actions } = visit([{}]);
+  return openApp({ server, path: `actions/${actions[0].id}/camera` });
+}
+
+async function takePhotoOf(subject) {
+  takePictureAsync.mockResolvedValueOnce({ uri: anImageFile('shot.jpg', { shows: subject }) });
+  await press('Take photo');
+  await screen.findByLabelText('New photo');
+}
+
+test('a close-out photo is recorded only if it is accepted on review', async () => {
+  const { services } = await openCloseOutCamera();
+
+  await takePhotoOf('the floor');
+  await press('Discard');
+  await takePhotoOf('the new rail');
+  await press('Use photo');
+
+  await screen.findByLabelText('Close-out photo 1');
+  expect(screen.queryByLabelText('Close-out photo 2')).toBeNull();
+  expect(keptImages(services)).toMatchObject([{ shows: 'the new rail' }]);
+});
+
+test('Back asks before it drops a close-out photo that is under review', async () => {
+  await openCloseOutCamera();
+  await takePhotoOf('the new rail');
+
+  await press('Go back');
+
+  await expectText('Discard your changes?');
 });

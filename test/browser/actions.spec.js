@@ -115,6 +115,7 @@ test('offline, an action is assigned, discussed and closed with a photo, and not
   await expect(sheetOf(app).getByText("That image couldn't be read")).toBeVisible();
   await button(app, 'Camera').click();
   await button(app, 'Take photo').click();
+  await button(app, 'Use photo').click();
   await expect(button(app, 'Close-out photo 1')).toBeVisible();
   await button(app, 'Done').click();
   await button(sheetOf(app), 'Close action').click();
