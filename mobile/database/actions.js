@@ -1,5 +1,6 @@
 import { byUrgency } from '@toeboard/core/actions/lists.js';
 import { isReadyToVerify } from '@toeboard/core/actions/status.js';
+import { IS_NESTED } from './records.js';
 
 const ACTIONS = `records action WHERE action.user_id = $user AND action.type = 'correctiveAction'
   AND action.live`;
@@ -18,7 +19,7 @@ const fieldsOf = (table, names) =>
 
 const FIRST_PHOTO = `(
   SELECT sha256 FROM records INDEXED BY records_by_parent
-  WHERE user_id = $user AND parent_id = finding.id AND type = 'photo' AND live
+  WHERE user_id = $user AND parent_id = finding.id AND ${IS_NESTED} AND type = 'photo' AND live
   ORDER BY data ->> 'createdAt', id LIMIT 1)`;
 
 const ROW = `json_object(

@@ -1,6 +1,7 @@
 import { siteKeyOf } from '@toeboard/core/inspections/sites.js';
 import { parentIdOf, RECORD_TYPES } from '@toeboard/core/records/types.js';
 import { groupBy, uniq } from 'es-toolkit';
+import { StorageError } from './StorageError.js';
 
 /**
  * A record, with what sync must remember of it.
@@ -57,26 +58,40 @@ export async function listRecordsOf(sql, inspectionId) {
   return found.map(toRecord);
 }
 
+/** The record's parent is not the inspection. A query needs this term to use `records_by_parent`. */
+export const IS_NESTED = 'parent_id <> inspection_id';
+
 // CROSS JOIN fixes the order of a join: from the few rows in hand to the many in the table.
 export const withDescendants = (name, roots) => `
   WITH RECURSIVE ${name} (id) AS (
     ${roots}
     UNION
     SELECT child.id FROM ${name}
+    CROSS JOIN records child ON child.user_id = $user AND child.inspection_id = ${name}.id
+    UNION
+    SELECT child.id FROM ${name}
     CROSS JOIN records child ON child.user_id = $user AND child.parent_id = ${name}.id
+      AND ${IS_NESTED}
   )`;
 
 const HIDDEN_SO_FAR = `
   SELECT id FROM records INDEXED BY records_hidden
   WHERE user_id = $user AND inspection_id IN ${each('$inspectionIds')} AND NOT live`;
 
-const hideWhatIsUnderTombstones = (sql, inspectionIds) =>
-  sql.run(
-    `${withDescendants('hidden', `${HIDDEN_SO_FAR} AND data ->> 'deleted'`)}
-     UPDATE records SET live = id NOT IN hidden
-     WHERE user_id = $user AND id IN (SELECT id FROM hidden UNION ${HIDDEN_SO_FAR})`,
-    { inspectionIds },
-  );
+/** Recomputes `live` under tombstones, and announces the type of each record that it changes. */
+async function updateVisibility(sql, inspectionIds) {
+  const changedRows = await sql
+    .all(
+      `${withDescendants('hidden', `${HIDDEN_SO_FAR} AND data ->> 'deleted'`)}
+       UPDATE records SET live = id NOT IN hidden
+       WHERE user_id = $user AND id IN (SELECT id FROM hidden UNION ${HIDDEN_SO_FAR})
+         AND live <> (id NOT IN hidden)
+       RETURNING type`,
+      { inspectionIds },
+    )
+    .catch(StorageError.raise);
+  for (const type of uniq(changedRows.map((row) => row.type))) sql.announce(type);
+}
 
 function toColumns({ record: { syncState, syncError, ...data }, ...row }) {
   const siteKey = data.type === 'inspection' ? siteKeyOf(data) : null;
@@ -102,7 +117,7 @@ export async function putRows(sql, rows) {
        data = excluded.data, server_data = excluded.server_data`,
     { rows: rows.map(toColumns) },
   );
-  await hideWhatIsUnderTombstones(sql, inspectionIdsOf(rows));
+  await updateVisibility(sql, inspectionIdsOf(rows));
   for (const [type, ofType] of Object.entries(groupBy(rows, ({ record }) => record.type))) {
     sql.announce(type, ofType);
   }

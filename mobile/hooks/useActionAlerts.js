@@ -8,9 +8,7 @@ import { useToday } from './useClock.js';
 import { useLocalQuery } from './useLocalQuery.js';
 
 const LONGEST_TITLE = 60;
-// These are read above every screen, so they leave out observations, which change at each
-// keystroke. An action that goes with a deleted one is noticed when the next pull moves the cursor.
-const watch = ['correctiveAction', 'inspection', 'cursor'];
+const watch = ['correctiveAction'];
 
 export function useOverdueCount() {
   const today = useToday();

@@ -8,11 +8,11 @@ import { useWorkspace } from './useWorkspace.js';
 const WITH_FILES = ['photo', 'actionEvent'];
 const UPLOADS = {
   key: ['uploads'],
-  watch: ['upload', 'observation', ...WITH_FILES],
+  watch: ['upload', ...WITH_FILES],
   read: listUploads,
 };
 
-/** `store(bytes)` gives a photo's SHA-256, and `read(sha256, { small })` its bytes. */
+/** `store(bytes)` gives a photo's SHA-256, and `uriOf(sha256, { small })` its local URI. */
 export const usePhotos = () => useWorkspace().photos;
 
 /**

@@ -102,6 +102,23 @@ test('a reported fix is announced on any screen, and can be sent back', async ()
   await expectActions([{ status: 'open' }]);
 });
 
+test('the overdue badge stops counting the action of an observation deleted offline', async () => {
+  const { server, visit } = aCompany();
+  visit([{}, {}]);
+  const { services } = await openApp({ server });
+  await screen.findByLabelText('2 overdue');
+  fireEvent.press(await screen.findByText('Riverside Tower'));
+  fireEvent.press((await screen.findAllByText('No guardrail on the east edge.'))[0]);
+  services.network.setConnected(false);
+
+  await press('Delete');
+  await press('Delete observation');
+  await waitFor(() => expect(screen.queryByLabelText('Notes')).toBeNull());
+  await press('Go back');
+
+  expect(await screen.findByLabelText('1 overdue')).toBeOnTheScreen();
+});
+
 test('daily reminders are turned off in the profile', async () => {
   const { server } = aCompany();
   let setting = { enabled: true };

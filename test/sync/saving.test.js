@@ -175,3 +175,26 @@ test('the list is searched by site or client, whatever the case, and filtered by
   assert.deepEqual(await sitesFor({ search: 'south  fr' }), ['Depot']);
   assert.deepEqual(await sitesFor({ status: 'draft' }), ['Depot']);
 });
+
+/** The topics that saving `edit` announces to queries, sorted. */
+async function collectTopics(phone, edit) {
+  const topics = [];
+  const unsubscribe = phone.workspace.events.on('change', (change) =>
+    topics.push(...change.topics),
+  );
+  await phone.save(edit);
+  unsubscribe();
+  return topics.sort();
+}
+
+test("a record's children are announced only when its deletion or restoration affects them", async () => {
+  const { phone, inspection } = await aCrew(server);
+  const observation = anObservation(inspection);
+  await phone.save(inspection, observation, anAction(observation), aPhoto(observation));
+  const key = pick(observation, ['type', 'id']);
+  const allTypes = ['correctiveAction', 'observation', 'photo'];
+
+  assert.deepEqual(await collectTopics(phone, { ...key, deleted: true }), allTypes);
+  assert.deepEqual(await collectTopics(phone, { ...key, deleted: false }), allTypes);
+  assert.deepEqual(await collectTopics(phone, { ...key, notes: 'Edited' }), ['observation']);
+});
