@@ -36,9 +36,10 @@ export const MIGRATIONS = [
      server_data TEXT,
      PRIMARY KEY (user_id, id)
    );
-   CREATE INDEX records_by_type ON records (user_id, type, inspection_id);
-   CREATE INDEX records_by_inspection ON records (user_id, inspection_id);
-   CREATE INDEX records_by_parent ON records (user_id, parent_id);
+   -- Most rows are answers, so each index that includes them slows a first pull.
+   CREATE INDEX records_by_inspection ON records (user_id, inspection_id, type);
+   CREATE INDEX records_by_parent ON records (user_id, parent_id) WHERE parent_id <> inspection_id;
+   CREATE INDEX records_actions ON records (user_id, type) WHERE type = 'correctiveAction';
    CREATE INDEX records_by_file ON records (user_id, sha256) WHERE sha256 IS NOT NULL;
    CREATE INDEX records_by_site ON records (user_id, site_key) WHERE site_key IS NOT NULL;
    CREATE INDEX records_by_start ON records (user_id, type, started_at) WHERE type = 'inspection';

@@ -1,9 +1,8 @@
 import { once, retry } from 'es-toolkit';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-const CACHE_KIB = 32_000;
 // Each page is one call to the browser's file system, and the call costs more than its bytes.
-const PAGE_BYTES = 16_384;
+const PAGE_BYTES = 65_536;
 const LOCK = 'toeboard-database';
 // After a reload, the page that was here before needs a moment to let go.
 const PATIENCE_MS = 1000;
@@ -52,7 +51,6 @@ export const sqlite = {
     await database.execAsync(`
       PRAGMA page_size = ${PAGE_BYTES};
       PRAGMA locking_mode = EXCLUSIVE;
-      PRAGMA cache_size = -${CACHE_KIB};
       PRAGMA temp_store = MEMORY`);
     return database;
   },
