@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { formatSeal } from '@toeboard/core/inspections/seal.js';
-import { range, round } from 'es-toolkit';
+import { compact, range, round } from 'es-toolkit';
 import sharp from 'sharp';
 import { uploadChecklist } from './support/checklists.js';
 import { readDocx, readPdf } from './support/documents.js';
@@ -141,5 +141,34 @@ for (const count of [0, 1, 12]) {
       const body = page.text.replace(footer, '').replace(pageNumber, '');
       assert.ok(page.images.length > 0 || body.length > 30, `${pageNumber} holds only "${body}"`);
     });
+  });
+}
+
+it('prints the photos of a finding with a 900-character note on the page of its heading', async () => {
+  const photo = await uploadPhoto(admin, await aJpeg());
+  const notes = 'The rail was taken down for a delivery. '.repeat(23);
+  const findings = range(12).map(() => ({ notes, photos: [photo, photo] }));
+  const signed = await storeSigned(admin, checklist, { findings });
+  const [, ...pagesAfterCover] = (await fileOf(signed, { format: 'pdf' })).pages;
+
+  const countHeadings = ({ text }) => text.match(/\d+\. Fall protection/g)?.length ?? 0;
+  assert.deepEqual(
+    pagesAfterCover.map(({ images }) => images.length),
+    pagesAfterCover.map((page) => 2 * countHeadings(page)),
+  );
+});
+
+for (const [orientation, size, expectedCounts] of [
+  ['portrait', PORTRAIT, [5]],
+  ['landscape', { width: 400, height: 300 }, [3, 2]],
+]) {
+  it(`lays out five ${orientation} photos in Word in rows of ${expectedCounts.join(' and ')}`, async () => {
+    const photo = await uploadPhoto(admin, await aJpeg(size));
+    const findings = [{ photos: Array(5).fill(photo) }];
+    const signed = await storeSigned(admin, checklist, { findings });
+    const { xml } = await fileOf(signed, { format: 'docx' });
+
+    const photoCounts = xml.split('</w:tr>').map((row) => row.match(/descr="Photo \d/g)?.length);
+    assert.deepEqual(compact(photoCounts), expectedCounts);
   });
 }

@@ -1,5 +1,5 @@
-import { sumBy } from 'es-toolkit';
 import { html } from '../../html.js';
+import { fitsOnePage } from '../pagination.js';
 import { WORDING } from '../wording.js';
 import { badge, lines, link, note, photo, section } from './parts.js';
 
@@ -9,20 +9,15 @@ const detail = ({ label, text, isBrief }) =>
     <dd>${lines(text)}</dd>
   </div>`;
 
-const SHORT_TEXT = 600;
-const FEW_PHOTOS = 6;
-
-/** A short finding stays on one page, with its photo beside the text if it has just one. */
-function layoutOf({ details, photos }) {
-  const isShort =
-    sumBy(details, ({ text }) => text.length) <= SHORT_TEXT && photos.length <= FEW_PHOTOS;
-  if (!isShort) return 'stacked';
-  return photos.length === 1 ? 'beside whole' : 'stacked whole';
+/** A finding that fits one page is not split, and a single photo stands beside its text. */
+function getLayoutClasses(finding) {
+  if (!fitsOnePage(finding)) return 'stacked';
+  return finding.photos.length === 1 ? 'beside whole' : 'stacked whole';
 }
 
 function card(finding, imageUrl) {
   const { title, badges, question, citation, details, photos } = finding;
-  return html`<article class="finding ${layoutOf(finding)}">
+  return html`<article class="finding ${getLayoutClasses(finding)}">
     <header>
       <h3>${title}</h3>
       ${badges.map(badge)}

@@ -23,6 +23,7 @@ export const REPORT_STYLES = `
 .beside .brief:not(:last-child) { margin-right: 1.6rem; }
 .stacked dl div { display: grid; grid-template-columns: 10rem 1fr; }
 .stacked dt { padding-top: 0.08rem; break-after: auto; }
+.stacked .photos { break-before: avoid; }
 .stacked figure { max-width: calc(50% - 0.8rem); margin: 0.9rem 0.8rem 0 0; }
 .many img { max-height: 12rem; }
 

@@ -1,34 +1,36 @@
+import { fitsOnePage } from '@toeboard/core/reports/pagination.js';
 import { WORDING } from '@toeboard/core/reports/wording.js';
 import { Tab, TextRun } from 'docx';
-import { chunk, compact } from 'es-toolkit';
 import {
   badge,
-  lines,
-  grid,
   heading,
   isLong,
+  lines,
   link,
+  NEW_PAGE,
   note,
   paragraph,
-  picture,
   subheading,
 } from './parts.js';
-import { COLORS } from './styles.js';
+import { buildPhotoTable } from './photos.js';
+import { COLORS, rule } from './styles.js';
 
-const PHOTO_BOX = { width: 325, height: 195 };
+const DIVIDER = { border: { top: rule(COLORS.line, 6, 10) } };
 
-function photoRows(photos, pictures) {
-  const cell = (photo) => ({
-    children: compact([
-      photo && paragraph(picture(pictures.get(photo), PHOTO_BOX, photo.description)),
-      photo?.caption && paragraph(photo.caption, { style: 'Caption' }),
-    ]),
-  });
-  const rows = chunk(photos, 2).map(([left, right]) => [cell(left), cell(right)]);
-  return grid([50, 50], rows, { margins: { top: 80, left: 0, right: 100 } });
+// A single paragraph, because LibreOffice sometimes breaks the page inside a long keepNext chain.
+function buildIntroduction({ badges, question, citation }) {
+  const lineBreak = new TextRun({ break: 1 });
+  const runs = [
+    ...badges.flatMap((each) => [badge(each), new TextRun('  ')]),
+    ...(question ? [lineBreak, ...lines(question)] : []),
+    ...(citation?.label ? [lineBreak, link(citation)] : []),
+  ];
+  return paragraph(runs, { style: 'Introduction' });
 }
 
-function finding({ title, badges, question, citation, details, photos }, pictures) {
+function buildFinding(finding, pictures) {
+  const { number, title, details, photos } = finding;
+  const keepTogether = fitsOnePage(finding);
   const hasPhotos = photos.length > 0;
   const detail = ({ label, text }, index) =>
     paragraph(
@@ -38,24 +40,22 @@ function finding({ title, badges, question, citation, details, photos }, picture
       ],
       {
         style: 'Detail',
-        keepNext: !isLong(text) && (hasPhotos || index < details.length - 1),
+        keepLines: keepTogether,
+        keepNext: (keepTogether || !isLong(text)) && (hasPhotos || index < details.length - 1),
       },
     );
   return [
-    subheading(title),
-    paragraph(
-      badges.flatMap((each) => [badge(each), new TextRun('  ')]),
-      { keepNext: true },
-    ),
-    question && paragraph(question, { keepNext: true }),
-    citation?.label && paragraph(link(citation), { keepNext: true }),
+    subheading(title, number > 1 && DIVIDER),
+    buildIntroduction(finding),
     details.map(detail),
-    hasPhotos && photoRows(photos, pictures),
+    hasPhotos && buildPhotoTable(photos, pictures, { keepTogether }),
   ];
 }
 
-export const findings = (report, pictures) => [
-  heading(WORDING.findings),
-  report.findings.length === 0 && note(WORDING.noFindings),
-  report.findings.map((each) => finding(each, pictures)),
-];
+export const findings = (report, pictures) =>
+  report.findings.length === 0
+    ? [heading(WORDING.findings), note(WORDING.noFindings)]
+    : [
+        heading(WORDING.findings, NEW_PAGE),
+        report.findings.map((finding) => buildFinding(finding, pictures)),
+      ];

@@ -11,11 +11,14 @@ import {
   TableRow,
   TextRun,
 } from 'docx';
+import { sum } from 'es-toolkit';
 import { BLANK_PICTURE, pictureName } from './embedding.js';
 import { COLORS, rule, TEXT_WIDTH } from './styles.js';
 
 const NO_BREAK_SPACE = '\u00A0';
 const CELL_MARGINS = { top: 90, bottom: 70, left: 100, right: 100 };
+
+export const NEW_PAGE = { pageBreakBefore: true, spacing: { before: 0 } };
 
 export const UNDERLINED = { borders: { bottom: rule(COLORS.line) } };
 
@@ -34,7 +37,8 @@ export const paragraph = (content, options) =>
 export const heading = (text, options) =>
   paragraph(text, { heading: HeadingLevel.HEADING_1, ...options });
 
-export const subheading = (text) => paragraph(text, { heading: HeadingLevel.HEADING_2 });
+export const subheading = (text, options) =>
+  paragraph(text, { heading: HeadingLevel.HEADING_2, ...options });
 
 export const note = (text, options) => paragraph(text, { style: 'Note', ...options });
 
@@ -58,24 +62,28 @@ export function link({ label, url }) {
   });
 }
 
+/** The largest size that has the image's aspect ratio and fits in `box`. */
+export function scaleToFit({ width, height }, box) {
+  const scale = Math.min(box.width / width, box.height / height);
+  return { width: width * scale, height: height * scale };
+}
+
 /**
  * @param {import('../images.js').ReportImage} image Shown whole, as large as fits in `box`.
  * @param {{ width: number, height: number }} box In pixels, at 96 an inch.
  */
 export function picture(image, box, description) {
-  const { width, height } = image;
-  const scale = Math.min(box.width / width, box.height / height);
   return new ImageRun({
     ...BLANK_PICTURE,
-    transformation: { width: width * scale, height: height * scale },
+    transformation: scaleToFit(image, box),
     altText: { name: pictureName(image), description },
   });
 }
 
 /**
- * A table across the page, with no lines of its own. A page break splits a row only where a cell
+ * A table with no lines of its own. A page break splits a row only where a cell
  * says that it `maySplit`.
- * @param {number[]} widths Percents.
+ * @param {number[]} widths Percents of the text width.
  * @param {import('docx').ITableCellOptions[][]} rows
  */
 export function grid(widths, rows, { hasHeader = false, margins = CELL_MARGINS } = {}) {
@@ -89,7 +97,7 @@ export function grid(widths, rows, { hasHeader = false, margins = CELL_MARGINS }
       ...(hasHeader && index === 0 && { tableHeader: true }),
     });
   return new Table({
-    width: { size: TEXT_WIDTH, type: 'dxa' },
+    width: { size: sum(columnWidths), type: 'dxa' },
     layout: TableLayoutType.FIXED,
     borders: TableBorders.NONE,
     columnWidths,

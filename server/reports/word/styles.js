@@ -59,6 +59,11 @@ export const STYLES = {
       { size: 22 },
       { spacing: { before: 240, after: 0, line: 300, lineRule: 'auto' } },
     ),
+    style(
+      'Introduction',
+      {},
+      { keepNext: true, keepLines: true, spacing: { line: 320, lineRule: 'auto' } },
+    ),
     style('Detail', {}, { indent: { left: 1900, hanging: 1900 }, spacing: { after: 50 } }),
     style('Cell', {}, { spacing: { after: 0 } }),
     style('Label', { size: 18, color: COLORS.muted }, { spacing: { after: 0 } }),

@@ -7,6 +7,7 @@ import {
   fill,
   grid,
   heading,
+  NEW_PAGE,
   note,
   paragraph,
   subheading,
@@ -49,7 +50,7 @@ export function summary(report) {
   const scoreRows = report.sectionScores.map(scoreCells);
   const actions = actionsTable(report, { badge });
   return [
-    heading(WORDING.summary, { pageBreakBefore: true, spacing: { before: 0 } }),
+    heading(WORDING.summary, NEW_PAGE),
     grid([13, 37, 13, 37], factRows),
     scoreRows.length > 0 && [
       subheading(WORDING.sectionScores),
