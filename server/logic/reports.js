@@ -2,14 +2,12 @@ import {
   describeVisit,
   previousInspectionAmong,
 } from '@toeboard/core/inspections/previousVisit.js';
-import { REPORT_FORMATS, reportFileName } from '@toeboard/core/reports/formats.js';
 import { buildReport, imagesOf } from '@toeboard/core/reports/model.js';
 import { findChecklist } from '../data/checklists.js';
 import { findContent } from '../data/records.js';
 import { listUsers } from '../data/users.js';
 import { listInspectionsAt } from '../data/visits.js';
 import { renderReport } from '../reports/reportFile.js';
-import { storeFile } from './media.js';
 import { loadImages } from './reportImages.js';
 
 async function findPreviousVisit(db, inspection) {
@@ -20,8 +18,9 @@ async function findPreviousVisit(db, inspection) {
 }
 
 /**
- * Renders an inspection's report and keeps the file.
+ * Renders an inspection's report in memory.
  * @param {{ content: object, checklist: object, company: object, plan: string }} source
+ * @returns {Promise<{ report: import('@toeboard/core/reports/model.js').Report, bytes: Buffer }>}
  */
 export async function makeReport(services, source, { template, format }) {
   const { db, printer } = services;
@@ -32,11 +31,5 @@ export async function makeReport(services, source, { template, format }) {
 
   const images = await loadImages(services, company.id, imagesOf(report));
   const bytes = await renderReport(printer, { report, images, format });
-  const { remoteKey } = await storeFile(
-    services,
-    company.id,
-    bytes,
-    REPORT_FORMATS[format].mimeType,
-  );
-  return { report, fileKey: remoteKey, fileName: reportFileName(report, format) };
+  return { report, bytes };
 }

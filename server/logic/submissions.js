@@ -1,4 +1,5 @@
 import { planForWork } from '@toeboard/core/plans/grace.js';
+import { REPORT_FORMATS, reportFileName } from '@toeboard/core/reports/formats.js';
 import {
   checkPhotosUploaded,
   checkReplay,
@@ -16,6 +17,7 @@ import { inCompanyWrite } from './companyWrite.js';
 import { newDelivery, queueDeliveries } from './deliveries.js';
 import { readInspection, requireInspection } from './inspections.js';
 import { queueForProjects } from './integrationDelivery.js';
+import { storeFile } from './media.js';
 import { writeRecords } from './records.js';
 import { makeReport } from './reports.js';
 import { checkSendLimit, countSend } from './usage.js';
@@ -46,15 +48,19 @@ async function admit(db, { user, company, now }, request) {
 }
 
 /** All that follows from one send. It is committed together, or not at all. */
-async function accept(services, write, { user, request, made }) {
+async function accept(services, write, { user, request, report, bytes }) {
   const { trx, company, now } = write;
   const { inspection } = (await admit(trx, { user, company, now }, request)).content;
   const inspector = await findUser(trx, inspection.inspectorId);
+  // Stored only after the last check, so that a refused send leaves no file.
+  const { mimeType } = REPORT_FORMATS[request.format];
+  const file = await storeFile({ ...services, db: trx }, company.id, bytes, mimeType);
   const submission = {
     ...pick(request, ['id', 'inspectionId', 'kind', 'format', 'template', 'contentHash']),
-    ...pick(made, ['fileKey', 'fileName']),
+    fileKey: file.remoteKey,
+    fileName: reportFileName(report, request.format),
     senderId: user.id,
-    digest: digestOf(made.report, inspector.active ? inspector : user),
+    digest: digestOf(report, inspector.active ? inspector : user),
     sentAt: now.toISOString(),
   };
   const deliveries = recipientsOf(request, inspection).map((email) => newDelivery(email, now));
@@ -77,10 +83,10 @@ async function submit(services, user, request) {
 
   const company = await findCompany(db, user.companyId);
   const source = await admit(db, { user, company, now: clock.now() }, request);
-  const made = await makeReport(services, source, request);
+  const { report, bytes } = await makeReport(services, source, request);
   return inCompanyWrite(services, company.id, async (write) => {
     const wasTakenMeanwhile = await findReplayed(write.trx, request);
-    if (!wasTakenMeanwhile) await accept(services, write, { user, request, made });
+    if (!wasTakenMeanwhile) await accept(services, write, { user, request, report, bytes });
     return present(await findSubmission(write.trx, request.id));
   });
 }

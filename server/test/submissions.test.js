@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
 import { after, afterEach, it } from 'node:test';
 import { edited } from '@toeboard/core/test/support/records.js';
 import { range } from 'es-toolkit';
@@ -85,6 +86,17 @@ it('sends nothing if the inspection changes while its report is rendered', async
   const { body } = await submit(admin, signed).expect(409);
   assert.equal(body.error.code, 'changed');
   assert.deepEqual(await history(), []);
+});
+
+it('stores no file for a send that is refused after rendering', async () => {
+  const { admin, signed } = await ready();
+  const listMediaFiles = () => fs.readdir(server.settings.MEDIA_DIR, { recursive: true });
+  const expectedFiles = await listMediaFiles();
+  printer.print = () =>
+    push(admin, [edited(signed.inspection, { client: 'Other' })]).then(printAnything);
+
+  await submit(admin, signed).expect(409);
+  assert.deepEqual(await listMediaFiles(), expectedFiles);
 });
 
 it('keeps the other templates from the free plan', async () => {
