@@ -6,10 +6,17 @@ import { submittedEvent, testEvent } from '../reports/webhookEvents.js';
 import { explainMailFailure } from '../services/mailer.js';
 import { WebhookError } from '../services/webhooks.js';
 import { mailCarrying } from './deliveries.js';
+import { decryptText, encryptText } from './encryption.js';
 import { messageIdFor } from './mail.js';
 
+export const UNREADABLE_SECRET = {
+  status: 'error',
+  reason:
+    "The server's key has changed, so the signing secret can no longer be read. Send a test to get a new secret, and enter that on your project platform.",
+};
+
 const projectEmail = {
-  newSecret: () => null,
+  createEncryptedSecret: () => null,
   destinationOf: ({ address }) => address,
   explain: explainMailFailure,
 
@@ -27,19 +34,26 @@ const projectEmail = {
   },
 };
 
+async function postEvent({ config, webhooks }, { address, encryptedSecret }, id, event) {
+  const secret = await decryptText(config, encryptedSecret);
+  if (!secret) throw new WebhookError(UNREADABLE_SECRET.reason);
+  await webhooks.post({ address, secret }, id, event);
+}
+
 const webhook = {
-  newSecret: () => `whsec_${randomBytes(24).toString('base64')}`,
+  createEncryptedSecret: (config) =>
+    encryptText(config, `whsec_${randomBytes(24).toString('base64')}`),
   destinationOf: ({ address, projectRef }) => `${address} ${projectRef}`,
   explain: (error) =>
     error instanceof WebhookError ? error.message : 'The event could not be sent.',
 
-  sendTest: ({ webhooks, clock }, integration) =>
-    webhooks.post(integration, randomUUID(), testEvent(integration, clock.now())),
+  sendTest: (services, integration) =>
+    postEvent(services, integration, randomUUID(), testEvent(integration, services.clock.now())),
 
-  async sendReport({ db, webhooks }, integration, { id, submission, link: { url } }) {
-    const { inspection } = await findContent(db, submission.inspectionId);
+  async sendReport(services, integration, { id, submission, link: { url } }) {
+    const { inspection } = await findContent(services.db, submission.inspectionId);
     const event = submittedEvent(integration, { inspection, submission, url });
-    await webhooks.post(integration, id, event);
+    await postEvent(services, integration, id, event);
   },
 };
 

@@ -7,15 +7,32 @@ import {
   updateIntegration,
 } from '../data/integrations.js';
 import { PrivateAddressError } from '../services/webhooks.js';
+import { decryptText } from './encryption.js';
 import { requireOwnGroups } from './groups.js';
 import { markReached } from './integrationDelivery.js';
-import { CONNECTED, failedWith, providerOf } from './integrationProviders.js';
+import { CONNECTED, failedWith, providerOf, UNREADABLE_SECRET } from './integrationProviders.js';
 import { spendTry } from './rateLimits.js';
 
 async function requireIntegration(db, admin, id) {
   const integration = await findIntegration(db, id);
   if (integration?.companyId !== admin.companyId) throw new Problem('not_found');
   return integration;
+}
+
+/** An integration as the API returns it, with its signing secret decrypted. */
+async function presentIntegration({ config }, { encryptedSecret, ...integration }) {
+  if (!encryptedSecret) return { ...integration, secret: null };
+  const secret = await decryptText(config, encryptedSecret);
+  return { ...integration, secret, ...(!secret && UNREADABLE_SECRET) };
+}
+
+/** Replaces a signing secret that was encrypted under another AUTH_SECRET. */
+async function replaceUnreadableSecret({ db, config }, integration) {
+  const { id, encryptedSecret } = integration;
+  if (!encryptedSecret || (await decryptText(config, encryptedSecret))) return integration;
+  const changes = { encryptedSecret: await providerOf(integration).createEncryptedSecret(config) };
+  await updateIntegration(db, id, changes);
+  return { ...integration, ...changes };
 }
 
 /** @returns {Promise<Error | null>} Why a test message did not arrive. */
@@ -30,14 +47,18 @@ async function probe(services, integration) {
   }
 }
 
-export const readIntegrations = ({ db }, admin) => listIntegrations(db, admin.companyId);
+export async function readIntegrations(services, admin) {
+  const integrations = await listIntegrations(services.db, admin.companyId);
+  return Promise.all(integrations.map((integration) => presentIntegration(services, integration)));
+}
 
 /** A failed test does not prevent it, since a receiver may need the new secret before it accepts. */
 export async function connect(services, { companyId }, fields) {
-  const { db, clock } = services;
+  const { db, config, clock } = services;
   if (fields.groupId) await requireOwnGroups(db, companyId, [fields.groupId], 'groupId');
 
-  const integration = { ...fields, companyId, secret: providerOf(fields).newSecret() };
+  const encryptedSecret = await providerOf(fields).createEncryptedSecret(config);
+  const integration = { ...fields, companyId, encryptedSecret };
   const failure = await probe(services, integration);
   if (failure instanceof PrivateAddressError) throw invalidField('address', failure.message);
 
@@ -47,17 +68,18 @@ export async function connect(services, { companyId }, fields) {
     ...standing,
     createdAt: clock.now(),
   });
-  return findIntegration(db, id);
+  return presentIntegration(services, await findIntegration(db, id));
 }
 
 export async function testConnection(services, admin, id) {
   const { db } = services;
-  const integration = await requireIntegration(db, admin, id);
+  const stored = await requireIntegration(db, admin, id);
+  const integration = await replaceUnreadableSecret(services, stored);
   const failure = await probe(services, integration);
   if (failure) await updateIntegration(db, id, failedWith(integration, failure));
   // A waiting report's next try may be hours away.
   else await markReached(services, integration, ['failed', 'retrying']);
-  return requireIntegration(db, admin, id);
+  return presentIntegration(services, await requireIntegration(db, admin, id));
 }
 
 export async function disconnect({ db }, admin, id) {

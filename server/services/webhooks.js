@@ -3,23 +3,21 @@ import { request } from 'node:https';
 import { RequestFilteringHttpsAgent } from 'request-filtering-agent';
 import { Webhook } from 'standardwebhooks';
 
-const TIMEOUT_SECONDS = 10;
-
 /** Why an event did not arrive, in words for the admin who gave the address. */
 export class WebhookError extends Error {}
 
 export class PrivateAddressError extends WebhookError {}
 
 // The agent's own message names the address that it found, which would map the server's network.
-function explain(cause) {
+function toWebhookError(cause, timeoutSeconds) {
   if (/^DNS lookup .+ is not allowed/.test(cause.message)) {
-    throw new PrivateAddressError('That address is private. Use a public one.', { cause });
+    return new PrivateAddressError('That address is private. Use a public one.', { cause });
   }
   const reason =
     cause.name === 'AbortError'
-      ? `The address did not answer within ${TIMEOUT_SECONDS} seconds.`
+      ? `The address did not answer within ${timeoutSeconds} seconds.`
       : `The address could not be reached (${cause.code}).`;
-  throw new WebhookError(reason, { cause });
+  return new WebhookError(reason, { cause });
 }
 
 function checkStatus(status) {
@@ -31,7 +29,10 @@ function checkStatus(status) {
  * Posts events signed as Standard Webhooks. The agent checks the address as it connects, so a name
  * that later points inward is refused too, and `https.request` follows no redirect.
  */
-export function createWebhooks(agent = new RequestFilteringHttpsAgent()) {
+export function createWebhooks({
+  agent = new RequestFilteringHttpsAgent(),
+  timeoutSeconds = 10,
+} = {}) {
   /** @throws {WebhookError} */
   async function post({ address, secret }, id, event) {
     const body = JSON.stringify(event);
@@ -44,9 +45,11 @@ export function createWebhooks(agent = new RequestFilteringHttpsAgent()) {
       'webhook-timestamp': Math.floor(now / 1000),
       'webhook-signature': new Webhook(secret).sign(id, now, body),
     };
-    const signal = AbortSignal.timeout(TIMEOUT_SECONDS * 1000);
+    const signal = AbortSignal.timeout(timeoutSeconds * 1000);
     const sent = request(address, { method: 'POST', agent, headers, signal }).end(body);
-    const [response] = await once(sent, 'response').catch(explain);
+    const [response] = await once(sent, 'response').catch((cause) => {
+      throw toWebhookError(cause, timeoutSeconds);
+    });
     response.destroy();
     checkStatus(response.statusCode);
   }

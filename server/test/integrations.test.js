@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { pick } from 'es-toolkit';
 import { Webhook } from 'standardwebhooks';
 import supertest from 'supertest';
 import { createWebhooks } from '../services/webhooks.js';
 import { uploadChecklist } from './support/checklists.js';
+import { createClient } from './support/client.js';
 import { anEmail } from './support/people.js';
 import { storeSigned, submit } from './support/reports.js';
 import { startTestServer } from './support/testServer.js';
@@ -228,4 +230,49 @@ test('a connection needs a project, a good address, and one site or group of its
     const { body } = await admin.post('/integrations', input).expect(422);
     assert.deepEqual(Object.keys(body.error.fields), [field]);
   }
+});
+
+test('the database does not hold a signing secret in plain text', async (t) => {
+  const { byWebhook, connect, newest } = await aCompany();
+  const { id, secret } = await connect(byWebhook((await startReceiver(t)).url));
+
+  const row = await server.db('integrations').where({ id }).first();
+  assert.ok(!JSON.stringify(row).includes(secret.replace('whsec_', '')));
+  assert.equal((await newest()).secret, secret);
+});
+
+/** Connects a webhook, then changes AUTH_SECRET until test `t` ends and signs the admin in again. */
+async function connectThenChangeAuthSecret(t) {
+  const { admin, byWebhook, connect } = await aCompany();
+  const receiver = await startReceiver(t);
+  const integration = await connect(byWebhook(receiver.url));
+
+  const { config } = server.services;
+  const { authSecret } = config;
+  config.authSecret = randomUUID();
+  t.after(() => Object.assign(config, { authSecret }));
+  const session = await admin.ok.post('/auth/refresh', pick(admin, ['refreshToken']));
+  return { admin: createClient(server.url, { ...admin, ...session }), receiver, integration };
+}
+
+test('a webhook shows an error after AUTH_SECRET changes', async (t) => {
+  const { admin } = await connectThenChangeAuthSecret(t);
+
+  const [{ status, secret, reason }] = (await admin.ok.get('/integrations')).integrations;
+  assert.deepEqual({ status, secret }, { status: 'error', secret: null });
+  assert.match(reason, /signing secret can no longer be read/);
+});
+
+test('after AUTH_SECRET changes, reports wait until a test issues a new signing secret', async (t) => {
+  const { admin, receiver, integration } = await connectThenChangeAuthSecret(t);
+  const signed = await storeSigned(admin, await uploadChecklist(admin, [2]));
+  await submit(admin.ok, signed, { format: 'docx' });
+  await server.settle();
+  assert.equal(receiver.requests.length, 1);
+
+  const { secret } = await admin.ok.post(`/integrations/${integration.id}/test`);
+  const findReport = () => receiver.requests.find(({ body }) => body.includes('report.submitted'));
+  await until(findReport);
+  const { body, headers } = findReport();
+  assert.equal(new Webhook(secret).verify(body, headers).data.inspection.id, signed.inspection.id);
 });

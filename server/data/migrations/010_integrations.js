@@ -5,7 +5,7 @@ export async function up(db) {
     table.text('provider').notNullable();
     table.text('project_ref').notNullable();
     table.text('address').notNullable();
-    table.text('secret');
+    table.text('encrypted_secret');
     table.uuid('group_id').references('groups.id');
     table.text('site_name').notNullable();
     table.text('client').notNullable();

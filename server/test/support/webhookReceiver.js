@@ -16,22 +16,31 @@ const { cert, private: key } = await selfsigned.generate(
   },
 );
 
-/** The real sender, except that it may reach loopback and trusts a receiver's certificate. */
-export const loopbackWebhooks = createWebhooks(
-  new RequestFilteringHttpsAgent({ ca: cert, allowIPAddressList: [LOOPBACK] }),
-);
+/** The production agent, except that it allows loopback and trusts the receivers' certificate. */
+export const loopbackAgent = new RequestFilteringHttpsAgent({
+  ca: cert,
+  allowIPAddressList: [LOOPBACK],
+});
 
-/** An https server on loopback, until test `t` ends. It keeps its `requests`, and answers `status`. */
-export async function startReceiver(t, { status = 204, headers } = {}) {
-  const receiver = { status, requests: [], connectionCount: 0 };
-  const server = createServer({ cert, key }, async (req, res) => {
-    receiver.requests.push({ headers: req.headers, body: await text(req) });
-    res.writeHead(receiver.status, headers).end();
-  });
-  server.on('connection', () => receiver.connectionCount++);
+export const loopbackWebhooks = createWebhooks({ agent: loopbackAgent });
+
+/** Serves `handleRequest` over https on loopback, until test `t` ends. */
+export async function startHttpsServer(t, handleRequest) {
+  const server = createServer({ cert, key }, handleRequest);
   await once(server.listen(0, LOOPBACK), 'listening');
   t.after(() => server.close());
 
   const { port } = server.address();
-  return Object.assign(receiver, { port, url: `https://${LOOPBACK}:${port}/events` });
+  return { server, port, url: `https://${LOOPBACK}:${port}/events` };
+}
+
+/** A webhook receiver that records its `requests` and responds with `status`. */
+export async function startReceiver(t, { status = 204, headers } = {}) {
+  const receiver = { status, requests: [], connectionCount: 0 };
+  const { server, port, url } = await startHttpsServer(t, async (req, res) => {
+    receiver.requests.push({ headers: req.headers, body: await text(req) });
+    res.writeHead(receiver.status, headers).end();
+  });
+  server.on('connection', () => receiver.connectionCount++);
+  return Object.assign(receiver, { port, url });
 }
