@@ -7,7 +7,7 @@ import { viewThroughToken } from '../logic/fixLinkAccess.js';
 import { keepLinkedPhoto, readLinkedPhoto, replyByLink } from '../logic/fixReplies.js';
 import { spendTry } from '../logic/rateLimits.js';
 import { setReminders, wantsReminders } from '../logic/reminders.js';
-import { lapsedLinkPage, problemPage } from '../pages/fix/deadEnds.js';
+import { problemPage, renderExpiredFixLinkPage } from '../pages/errorPages.js';
 import { fixPage } from '../pages/fix/page.js';
 import { readMultipart } from './bodies.js';
 import { notFound, toProblem } from './errors.js';
@@ -82,7 +82,7 @@ const returnTo =
 export function createFixPages(services) {
   const throughLink = (handle) => async (req, res) => {
     const view = await viewThroughToken(services, req.params.token);
-    if (!view.isWorking) return res.status(410).send(lapsedLinkPage(view));
+    if (!view.isWorking) return res.status(410).send(renderExpiredFixLinkPage(view));
     return handle({ services, view, base: `/fix/${req.params.token}`, req, res });
   };
 

@@ -3,6 +3,7 @@ import { ACTION_ROUTES } from './actions.js';
 import { ANALYTICS_ROUTES } from './analytics.js';
 import { AUTH_ROUTES } from './auth.js';
 import { CHECKLIST_ROUTES } from './checklists.js';
+import { DOWNLOAD_ROUTES } from './downloads.js';
 import { FIX_LINK_ROUTES } from './fixLinks.js';
 import { GROUP_ROUTES } from './groups.js';
 import { HEALTH_ROUTES } from './health.js';
@@ -31,6 +32,7 @@ export const ROUTES = [
   ...CHECKLIST_ROUTES,
   ...SYNC_ROUTES,
   ...SUBMISSION_ROUTES,
+  ...DOWNLOAD_ROUTES,
   ...MEDIA_ROUTES,
   ...INSPECTION_ROUTES,
   ...ACTION_ROUTES,

@@ -1,12 +1,9 @@
-import { sha256 } from '@toeboard/core/fields.js';
 import {
   previewSchema,
   redeliverySchema,
   submissionSchema,
 } from '@toeboard/core/submissions/schemas.js';
-import { z } from 'zod';
 import { retryDelivery } from '../logic/deliveries.js';
-import { openDownload } from '../logic/downloads.js';
 import { countPreview } from '../logic/previews.js';
 import { readHistory, submitReport } from '../logic/submissions.js';
 import { idParams } from './params.js';
@@ -49,18 +46,5 @@ export const SUBMISSION_ROUTES = [
     body: redeliverySchema,
     handle: ({ services, user, params, body }) =>
       retryDelivery(services, user, { ...body, ...params }),
-  },
-  {
-    method: 'get',
-    path: '/deliveries/:id/file',
-    summary: 'Download a report by the link in its mail',
-    access: 'public',
-    params: idParams,
-    query: z.object({ token: sha256() }),
-    produces: 'application/octet-stream',
-    async handle({ services, params, query, res }) {
-      const { path, fileName } = await openDownload(services, { ...params, ...query });
-      res.attachment(fileName).sendFile(path, { dotfiles: 'allow' });
-    },
   },
 ];

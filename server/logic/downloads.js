@@ -1,33 +1,43 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
-import { Problem } from '@toeboard/core/problems.js';
+import { id as idSchema } from '@toeboard/core/fields.js';
 import { addDays } from 'date-fns/addDays';
+import { findCompany } from '../data/companies.js';
 import { findProjectDelivery } from '../data/projectDeliveries.js';
 import { findDelivery, findSubmission } from '../data/submissions.js';
+import { findUser, listUsers } from '../data/users.js';
+import { activeAdmins } from './actionStaff.js';
+import { isSameSecret, signMessage } from './secrets.js';
 
 const LINK_DAYS = 90;
 
 // Derived, not stored: it is the same at each try of the mail, and ends if the address is corrected.
-const tokenOf = ({ authSecret }, { id, email = '' }) =>
-  createHmac('sha256', authSecret).update(`download:${id}:${email}`).digest();
+const deriveToken = (config, { id, email = '' }) => signMessage(config, `download:${id}:${email}`);
 
 /** Where a recipient or a connected project, which has no account, fetches a report. */
 export const downloadLinkFor = (config, delivery) => ({
-  url: `${config.publicUrl}/api/deliveries/${delivery.id}/file?token=${tokenOf(config, delivery).toString('hex')}`,
+  url: `${config.publicUrl}/api/deliveries/${delivery.id}/file?token=${deriveToken(config, delivery)}`,
   days: LINK_DAYS,
 });
 
-/** @param {{ id: string, token: string }} link The token is 64 hex digits. */
-export async function openDownload({ db, config, clock, media }, { id, token }) {
-  const delivery = (await findDelivery(db, id)) ?? (await findProjectDelivery(db, id));
-  const isGood =
-    delivery &&
-    timingSafeEqual(Buffer.from(token, 'hex'), tokenOf(config, delivery)) &&
-    clock.now() < addDays(delivery.queuedAt, LINK_DAYS);
-  if (!isGood) {
-    const message = 'This link is no longer valid. Reply to the email to ask for the report again.';
-    throw new Problem('not_found', { message });
-  }
+/** The contact is the user who sent the report, or an admin if that user is deactivated. */
+async function findSender(db, { senderId }) {
+  const user = await findUser(db, senderId);
+  const company = await findCompany(db, user.companyId);
+  const [contact] = user.active ? [user] : activeAdmins(await listUsers(db, company.id));
+  return { companyName: company.name, contact };
+}
 
-  const { fileKey, fileName } = await findSubmission(db, delivery.submissionId);
-  return { path: media.pathOf(fileKey), fileName };
+/**
+ * @param {{ id: string, token: string }} link
+ * @returns {Promise<{ file: { path: string, name: string } } | { sender: object } | null>} The
+ *   `file` of a valid link, the `sender` of an expired one, or null for an unknown one.
+ */
+export async function findDownload({ db, config, clock, media }, { id, token }) {
+  if (!idSchema().safeParse(id).success) return null;
+  const delivery = (await findDelivery(db, id)) ?? (await findProjectDelivery(db, id));
+  if (!delivery || !isSameSecret(token, deriveToken(config, delivery))) return null;
+
+  const submission = await findSubmission(db, delivery.submissionId);
+  const isExpired = clock.now() >= addDays(delivery.queuedAt, LINK_DAYS);
+  if (isExpired) return { sender: await findSender(db, submission) };
+  return { file: { path: media.pathOf(submission.fileKey), name: submission.fileName } };
 }

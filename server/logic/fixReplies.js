@@ -1,4 +1,3 @@
-import { createHmac } from 'node:crypto';
 import { actionsCoveredBy, fixReplySchema, hasLapsed } from '@toeboard/core/actions/fixLinks.js';
 import { isClosed } from '@toeboard/core/actions/status.js';
 import { parseInput, Problem } from '@toeboard/core/problems.js';
@@ -13,7 +12,7 @@ import { inCompanyWrite } from './companyWrite.js';
 import { queueMail } from './mail.js';
 import { readSmallCopy, uploadImage } from './media.js';
 import { writeRecords } from './records.js';
-import { sha256Of } from './secrets.js';
+import { isSameSecret, signMessage } from './secrets.js';
 
 // What the holder of a working link can do. `view` is its LinkView.
 
@@ -27,14 +26,12 @@ export function readLinkedPhoto(services, { link, actions }, sha256) {
 }
 
 // Signed, or a made-up receipt could attach, and so reveal, any photo of the company's.
-function receiptFor({ authSecret }, link, sha256) {
-  const signature = createHmac('sha256', authSecret).update(`photo:${link.id}:${sha256}`);
-  return `${sha256}.${signature.digest('hex')}`;
-}
+const receiptFor = (config, link, sha256) =>
+  `${sha256}.${signMessage(config, `photo:${link.id}:${sha256}`)}`;
 
 function photoNamedBy(config, link, receipt) {
   const [sha256] = receipt.split('.');
-  return sha256Of(receipt) === sha256Of(receiptFor(config, link, sha256)) ? sha256 : null;
+  return isSameSecret(receipt, receiptFor(config, link, sha256)) ? sha256 : null;
 }
 
 /** Stores a photo and gives a receipt for it, which a form can hold on to through an error. */

@@ -1,5 +1,5 @@
 import { html } from '@toeboard/core/html.js';
-import { page } from '../layout.js';
+import { page } from './layout.js';
 
 const message = ({ title, sender, body }) =>
   page({
@@ -12,17 +12,26 @@ const message = ({ title, sender, body }) =>
   });
 
 /** Says whom to contact, and nothing of the site or its findings. */
-export const lapsedLinkPage = ({ companyName, contact }) =>
+const renderExpiredLinkPage = ({ companyName, contact }, explanation) =>
   message({
     title: 'This link no longer works',
     sender: companyName,
-    body: html`<p>It has expired or been revoked, or its items have gone to someone else.</p>
+    body: html`<p>${explanation}</p>
       <p>
         For a new link, contact <strong>${contact.name}</strong> of ${companyName} at
         ${contact.email}.
       </p>
       <a class="button main" href="mailto:${contact.email}">Email ${contact.name}</a>`,
   });
+
+export const renderExpiredFixLinkPage = (sender) =>
+  renderExpiredLinkPage(
+    sender,
+    'It has expired or been revoked, or its items have gone to someone else.',
+  );
+
+export const renderExpiredDownloadPage = (sender) =>
+  renderExpiredLinkPage(sender, 'The time to download this report has run out.');
 
 export const problemPage = (problem) =>
   problem.code === 'not_found'
