@@ -1,8 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-/** Fails on any serious or critical fault that axe finds in what the page shows now. */
-export async function expectAccessible(page) {
+async function findSeriousViolations(page) {
   // A report's frame runs no scripts, so axe cannot look inside it.
   const { violations } = await new AxeBuilder({ page })
     .exclude('iframe[sandbox]')
@@ -10,8 +9,15 @@ export async function expectAccessible(page) {
     .setLegacyMode()
     .options({ iframes: false, resultTypes: ['violations'] })
     .analyze();
-  const faults = violations
+  return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
-  expect(faults).toEqual([]);
+}
+
+/**
+ * Fails on any serious or critical axe violation. It polls like Playwright's own assertions,
+ * because a pressed button or a toast that is fading in has low contrast for a few frames.
+ */
+export async function expectAccessible(page) {
+  await expect.poll(() => findSeriousViolations(page)).toEqual([]);
 }
