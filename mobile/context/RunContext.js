@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** Hands the open inspection's answers straight to the rows, so that a mark redraws no list. */
+/** The parts of the open inspection that answering an item does not change. */
 export const RunContext = createContext(null);

@@ -1,34 +1,31 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { maxBy } from 'es-toolkit';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { GENERAL_ROW } from '../utils/checklistRows.js';
 
-// An answer this near the top is in view without scrolling.
-const FIRST_SCREENFUL = 2;
+const INITIALLY_VISIBLE_ROW_COUNT = 2;
 
-function lastAnsweredIndex(rows, responses) {
-  const latest = maxBy(responses, ({ updatedAt }) => Date.parse(updatedAt));
-  const index = rows.findIndex(({ id }) => id === latest?.itemId);
-  return index < FIRST_SCREENFUL ? undefined : index;
+function findInitialIndex(rows, itemId) {
+  const index = rows.findIndex(({ id }) => id === itemId);
+  return index < INITIALLY_VISIBLE_ROW_COUNT ? undefined : index;
 }
 
 /**
- * Where the inspector is in the checklist. It opens at the last answer given, and jumps to the
- * row that the screen's `at` parameter names.
+ * The checklist's scroll position. It starts at `initialItemId`, and jumps to the row whose id is
+ * in the route's `at` parameter.
  */
-export function useChecklistPlace(listRef, view, responses) {
+export function useChecklistScroll(listRef, view, initialItemId) {
   const { rows, search, filter } = view;
   const navigation = useNavigation();
   const { at } = useRoute().params;
-  const [startAt] = useState(() => lastAnsweredIndex(rows, responses));
-  const [topIndex, setTopIndex] = useState(startAt ?? 0);
+  const [initialIndex] = useState(() => findInitialIndex(rows, initialItemId));
+  const [topIndex, setTopIndex] = useState(initialIndex ?? 0);
   const indexBeforeNarrowing = useRef(null);
 
   const scrollTo = useEffectEvent((index) =>
     listRef.current?.scrollToIndex({ index, animated: false }),
   );
 
-  // A search or a filter starts at its first match, and ending it returns to the earlier place.
+  // A search or a filter starts at its first match, and ending it returns to the previous index.
   const followNarrowing = useEffectEvent(() => {
     if (view.isNarrowed) {
       indexBeforeNarrowing.current ??= topIndex;
@@ -55,5 +52,5 @@ export function useChecklistPlace(listRef, view, responses) {
     navigation.setParams({ at: (shown ?? section.items[0] ?? GENERAL_ROW).id });
   }
 
-  return { startAt, setTopIndex, section: (rows[topIndex] ?? rows[0])?.section, jumpTo };
+  return { initialIndex, setTopIndex, section: (rows[topIndex] ?? rows[0])?.section, jumpTo };
 }

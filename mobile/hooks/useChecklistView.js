@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { checklistRows, FILTERS } from '../utils/checklistRows.js';
+import { checklistRows } from '../utils/checklistRows.js';
 import { matchesSearch } from '../utils/matchesSearch.js';
 
 const UNFILTERED = { name: 'all', itemIds: null };
@@ -8,7 +8,7 @@ const UNFILTERED = { name: 'all', itemIds: null };
  * The rows of a checklist, narrowed by a search and a filter. A filter takes its items when it is
  * chosen, so that answering one never slides the next under the thumb.
  */
-export function useChecklistView({ items, sections, results, hasGeneral }) {
+export function useChecklistView({ sections, hasGeneral }) {
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState(UNFILTERED);
   const isNarrowed = search.trim() !== '' || filter !== UNFILTERED;
@@ -20,9 +20,8 @@ export function useChecklistView({ items, sections, results, hasGeneral }) {
     return checklistRows(sections, { isShown });
   }, [sections, hasGeneral, isNarrowed, filter, search]);
 
-  function chooseFilter(name) {
-    const kept = items.filter(({ id }) => FILTERS[name].keeps(results.get(id)));
-    setFilter(name === 'all' ? UNFILTERED : { name, itemIds: new Set(kept.map(({ id }) => id)) });
+  function chooseFilter({ name, items }) {
+    setFilter(name === 'all' ? UNFILTERED : { name, itemIds: new Set(items.map(({ id }) => id)) });
   }
 
   function showAll() {

@@ -11,8 +11,9 @@ async function loadView({ inspections, checklists }, id) {
 /**
  * A query for `{ content, checklist, summary }`; null if the inspection is deleted or unknown.
  * It is read once, and then patched as its records change.
+ * @param {(view: object | null) => unknown} [select] Narrows `data`, and so the re-renders.
  */
-export function useInspection(id) {
+export function useInspection(id, select) {
   const workspace = useWorkspace();
   return useQuery({
     queryKey: [INSPECTION_KEY, id],
@@ -21,5 +22,6 @@ export function useInspection(id) {
     enabled: Boolean(id),
     staleTime: Infinity,
     structuralSharing: false,
+    select,
   });
 }

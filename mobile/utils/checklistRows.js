@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 export const FILTERS = {
   all: { label: 'All', keeps: () => true },
   unanswered: { label: 'Unanswered', keeps: (result) => result === undefined },
@@ -29,5 +31,8 @@ export function checklistRows(sections, { isShown = () => true, hasGeneral = fal
 export const unansweredIn = (section, results) =>
   section.items.filter(({ id }) => !results.has(id));
 
-export const resultsOf = (responses) =>
-  new Map(responses.map(({ itemId, result }) => [itemId, result]));
+/** Memoized, because every visible row reads it after each answer. */
+export const getResultsByItemId = memoize(
+  (responses) => new Map(responses.map(({ itemId, result }) => [itemId, result])),
+  { cache: new WeakMap() },
+);

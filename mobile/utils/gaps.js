@@ -1,9 +1,9 @@
 import { sectionsOf } from '@toeboard/core/inspections/sections.js';
-import { resultsOf, unansweredIn } from './checklistRows.js';
+import { getResultsByItemId, unansweredIn } from './checklistRows.js';
 
 /** What an inspection still lacks: severities, which it needs, and answers, which it can go without. */
 export function gapsOf({ responses }, items, findings) {
-  const results = resultsOf(responses);
+  const results = getResultsByItemId(responses);
   return {
     unrated: findings.filter(({ isDeficiency, severity }) => isDeficiency && severity === null),
     unanswered: sectionsOf(items)

@@ -10,7 +10,7 @@ const kindOf = (row) => row.kind;
 const renderRow = ({ item }) => <ChecklistRow row={item} />;
 
 /** `onTopRow` is told the index of the first row in view. */
-export const ChecklistList = memo(function ChecklistList({ ref, rows, startAt, onTopRow }) {
+export const ChecklistList = memo(function ChecklistList({ ref, rows, initialIndex, onTopRow }) {
   const reportTopRow = useCallback(
     ({ viewableItems: [top] }) => top && onTopRow(top.index),
     [onTopRow],
@@ -22,7 +22,7 @@ export const ChecklistList = memo(function ChecklistList({ ref, rows, startAt, o
       data={rows}
       renderItem={renderRow}
       getItemType={kindOf}
-      initialScrollIndex={startAt}
+      initialScrollIndex={initialIndex}
       viewabilityConfig={IN_VIEW}
       onViewableItemsChanged={reportTopRow}
       contentContainerStyle={styles.content}

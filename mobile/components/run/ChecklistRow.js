@@ -1,14 +1,15 @@
 import { wasDeficient } from '@toeboard/core/inspections/previousVisit.js';
-import { useRun } from '../../hooks/useRun.js';
+import { useRun, useRunResults } from '../../hooks/useRun.js';
 import { Card } from '../ui/Card.js';
 import { Text } from '../ui/Text.js';
 import { ItemCard } from './ItemCard.js';
 import { ItemObservations } from './ItemObservations.js';
 import { SectionHeading } from './SectionHeading.js';
 
-/** Picks one row's own facts out of the run, so that only a card whose facts changed is redrawn. */
+/** Subscribes to one row's data, so that an answer re-renders only its own card. */
 export function ChecklistRow({ row }) {
-  const { results, observationsByRow, previousVisit, isReadOnly, answer } = useRun();
+  const { observationsByRow, previousVisit, isReadOnly, answer } = useRun();
+  const result = useRunResults((results) => results.get(row.id));
   const observations = observationsByRow[row.id];
 
   if (row.kind === 'heading') return <SectionHeading section={row.opens} />;
@@ -25,7 +26,7 @@ export function ChecklistRow({ row }) {
   return (
     <ItemCard
       item={row.item}
-      result={results.get(row.id)}
+      result={result}
       observations={observations}
       wasDeficient={wasDeficient(row.item, previousVisit)}
       isReadOnly={isReadOnly}

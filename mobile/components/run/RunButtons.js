@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { ROUTES } from '../../constants/routes.js';
 import { useCompletion } from '../../hooks/useCompletion.js';
-import { useRun } from '../../hooks/useRun.js';
+import { useRun, useRunSelector } from '../../hooks/useRun.js';
 import { Button } from '../ui/Button.js';
 
-// Not redrawn at each mark.
-const WalkButtons = memo(function WalkButtons({ inspectionId, addObservation }) {
+function InProgressButtons() {
   const navigation = useNavigation();
+  const { inspectionId, addObservation } = useRun();
   return (
     <>
       <Button
@@ -24,30 +23,32 @@ const WalkButtons = memo(function WalkButtons({ inspectionId, addObservation }) 
       />
     </>
   );
-});
+}
 
-/** The next steps for an inspection, by its status. */
-export function RunButtons({ content, status }) {
+function FinishedButtons() {
   const navigation = useNavigation();
-  const { isReadOnly, addObservation } = useRun();
+  const { inspectionId } = useRun();
+  const { content, summary } = useRunSelector((view) => view);
   const { reopen } = useCompletion(content);
-  const inspectionId = content.inspection.id;
-  const opening = (route) => () => navigation.navigate(route, { inspectionId });
+  const isCompleted = summary.status === 'completed';
+  const openRoute = (route) => navigation.navigate(route, { inspectionId });
 
-  if (!isReadOnly)
-    return <WalkButtons inspectionId={inspectionId} addObservation={addObservation} />;
   return (
     <>
-      {status === 'completed' && (
-        <Button grow variant="secondary" title="Reopen" onPress={reopen} />
-      )}
+      {isCompleted && <Button grow variant="secondary" title="Reopen" onPress={reopen} />}
       <Button
         grow
         variant="secondary"
-        title={status === 'completed' ? 'Sign' : 'Signatures'}
-        onPress={opening(ROUTES.signatures)}
+        title={isCompleted ? 'Sign' : 'Signatures'}
+        onPress={() => openRoute(ROUTES.signatures)}
       />
-      <Button grow={2} title="Report" onPress={opening(ROUTES.report)} />
+      <Button grow={2} title="Report" onPress={() => openRoute(ROUTES.report)} />
     </>
   );
+}
+
+/** The next steps for an inspection, by its status. */
+export function RunButtons() {
+  const { isReadOnly } = useRun();
+  return isReadOnly ? <FinishedButtons /> : <InProgressButtons />;
 }

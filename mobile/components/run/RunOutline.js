@@ -3,7 +3,7 @@ import { FilterChips } from './FilterChips.js';
 import { SectionList } from './SectionList.js';
 
 /** The ways around an inspection: the side pane of a tablet, and a sheet on a phone. */
-export function RunOutline({ view, place, onOpenDetails, onChosen }) {
+export function RunOutline({ view, scroll, onOpenDetails, onChosen }) {
   const choosing = (action) => (choice) => {
     onChosen?.();
     action(choice);
@@ -12,7 +12,7 @@ export function RunOutline({ view, place, onOpenDetails, onChosen }) {
   return (
     <>
       <FilterChips value={view.filter} onChoose={choosing(view.chooseFilter)} />
-      <SectionList current={place.section} onChoose={choosing(place.jumpTo)} />
+      <SectionList current={scroll.section} onChoose={choosing(scroll.jumpTo)} />
       <Button
         variant="secondary"
         icon="information-circle-outline"

@@ -2,33 +2,32 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ROUTES } from '../../constants/routes.js';
-import { useChecklistPlace } from '../../hooks/useChecklistPlace.js';
+import { useChecklistScroll } from '../../hooks/useChecklistScroll.js';
 import { useChecklistView } from '../../hooks/useChecklistView.js';
 import { useRun } from '../../hooks/useRun.js';
 import { layout, useIsWide } from '../../styles/layout.js';
 import { SPACE } from '../../styles/scales.js';
 import { themedStyles } from '../../styles/theme.js';
-import { EarlierActionsBar } from '../actions/EarlierActionsBar.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { SearchField } from '../ui/SearchField.js';
 import { ChecklistList } from './ChecklistList.js';
+import { RunNotices } from './RunNotices.js';
 import { RunOutline } from './RunOutline.js';
 import { RunToolbar } from './RunToolbar.js';
 import { SectionHeading } from './SectionHeading.js';
-import { StandingNotice } from './StandingNotice.js';
 
 /** The checklist, with its outline in a second pane where there is room for one. */
-export function RunPanes({ content, summary }) {
+export function RunPanes() {
   const styles = useStyles();
   const isWide = useIsWide();
   const navigation = useNavigation();
   const run = useRun();
   const listRef = useRef(null);
   const view = useChecklistView(run);
-  const place = useChecklistPlace(listRef, view, run.isReadOnly ? [] : content.responses);
+  const scroll = useChecklistScroll(listRef, view, run.initialItemId);
   const onOpenDetails = () =>
-    navigation.navigate(ROUTES.inspectionDetails, { inspectionId: content.inspection.id });
-  const outline = { view, place, onOpenDetails };
+    navigation.navigate(ROUTES.inspectionDetails, { inspectionId: run.inspectionId });
+  const outline = { view, scroll, onOpenDetails };
 
   return (
     <View style={styles.panes}>
@@ -47,17 +46,16 @@ export function RunPanes({ content, summary }) {
       <View style={layout.fill}>
         <View style={[layout.fill, layout.readable]}>
           <View style={styles.bar}>
-            <StandingNotice content={content} status={summary.status} style={styles.notice} />
-            {!run.isReadOnly && <EarlierActionsBar inspection={content.inspection} />}
+            <RunNotices />
             {!isWide && <RunToolbar {...outline} />}
-            {isWide && place.section && <SectionHeading section={place.section} />}
+            {isWide && scroll.section && <SectionHeading section={scroll.section} />}
           </View>
           <View style={layout.fill}>
             <ChecklistList
               ref={listRef}
               rows={view.rows}
-              startAt={place.startAt}
-              onTopRow={place.setTopIndex}
+              initialIndex={scroll.initialIndex}
+              onTopRow={scroll.setTopIndex}
             />
             {view.rows.length === 0 && (
               <ScrollView keyboardShouldPersistTaps="handled" style={StyleSheet.absoluteFill}>
@@ -84,5 +82,4 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   bar: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
-  notice: { paddingTop: SPACE.sm },
 }));

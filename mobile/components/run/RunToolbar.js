@@ -13,7 +13,7 @@ import { SectionHeading } from './SectionHeading.js';
 
 /** Above the list on a phone: the section in view, the jump to another, search and filters. */
 export function RunToolbar(outline) {
-  const { view, place } = outline;
+  const { view, scroll } = outline;
   const sheet = useDisclosure();
   const finder = useDisclosure();
   const isFinding = finder.visible || view.isNarrowed;
@@ -46,10 +46,10 @@ export function RunToolbar(outline) {
           <FilterChips value={view.filter} onChoose={view.chooseFilter} />
         </Stack>
       )}
-      {place.section && (
+      {scroll.section && (
         <Row gap="xs">
           <View style={layout.fill}>
-            <SectionHeading section={place.section} onPress={sheet.open} />
+            <SectionHeading section={scroll.section} onPress={sheet.open} />
           </View>
           {!isFinding && (
             <IconButton

@@ -1,9 +1,10 @@
 import { formatScore } from '@toeboard/core/inspections/score.js';
 import { StyleSheet, View } from 'react-native';
+import { useRunSelector } from '../../hooks/useRun.js';
 import { Text } from '../ui/Text.js';
 
-export function Score({ score }) {
-  const figure = formatScore(score);
+export function Score() {
+  const figure = useRunSelector(({ summary }) => formatScore(summary.score));
   return (
     <View accessible role="group" aria-label={`Score ${figure}`} style={styles.score}>
       <Text variant="figure">{figure}</Text>

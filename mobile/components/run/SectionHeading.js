@@ -1,9 +1,8 @@
 import { RESULTS } from '@toeboard/core/inspections/results.js';
 import { counted } from '@toeboard/core/words.js';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
-import { useRun } from '../../hooks/useRun.js';
+import { useRun, useRunResults } from '../../hooks/useRun.js';
 import { SPACE, TARGET } from '../../styles/scales.js';
 import { unansweredIn } from '../../utils/checklistRows.js';
 import { MenuSheet } from '../modal/MenuSheet.js';
@@ -16,8 +15,8 @@ import { Touchable } from '../ui/Touchable.js';
 const BULK_ANSWERS = { compliant: 'checkmark-circle-outline', na: 'remove-circle-outline' };
 
 function MarkRestSheet({ section, onClose }) {
-  const { results, answerAll } = useRun();
-  const rest = unansweredIn(section, results);
+  const { answerAll } = useRun();
+  const rest = unansweredIn(section, useRunResults());
   return (
     <MenuSheet
       visible
@@ -33,7 +32,10 @@ function MarkRestSheet({ section, onClose }) {
   );
 }
 
-const Heading = memo(function Heading({ section, restCount, isReadOnly, onPress }) {
+/** A section's name and progress, with "Mark the rest". With `onPress` the name opens a menu. */
+export function SectionHeading({ section, onPress }) {
+  const { isReadOnly } = useRun();
+  const restCount = useRunResults((results) => unansweredIn(section, results).length);
   const sheet = useDisclosure();
   const total = section.items.length;
   const Title = onPress ? Touchable : View;
@@ -65,13 +67,6 @@ const Heading = memo(function Heading({ section, restCount, isReadOnly, onPress 
       {sheet.visible && <MarkRestSheet section={section} onClose={sheet.close} />}
     </Row>
   );
-});
-
-/** A section's name and progress, with "Mark the rest". With `onPress` the name opens a menu. */
-export function SectionHeading(props) {
-  const { results, isReadOnly } = useRun();
-  const restCount = unansweredIn(props.section, results).length;
-  return <Heading {...props} restCount={restCount} isReadOnly={isReadOnly} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,5 @@
-import { memo } from 'react';
 import { View } from 'react-native';
-import { useRun } from '../../hooks/useRun.js';
+import { useRun, useRunResults } from '../../hooks/useRun.js';
 import { layout } from '../../styles/layout.js';
 import { RADIUS, SPACE, TARGET } from '../../styles/scales.js';
 import { themedStyles } from '../../styles/theme.js';
@@ -11,9 +10,22 @@ import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 
-const SectionProgress = memo(function SectionProgress({ name, answered, deficient, total }) {
+function SectionButton({ section, isCurrent, onPress }) {
+  const styles = useStyles();
+  const { name, items } = section;
+  const total = items.length;
+  const answered = useRunResults((results) => total - unansweredIn(section, results).length);
+  const deficient = useRunResults(
+    (results) => items.filter(({ id }) => results.get(id) === 'deficient').length,
+  );
+
   return (
-    <>
+    <Touchable
+      aria-label={total ? `${name}, ${answered} of ${total}, ${deficient} deficient` : name}
+      aria-current={isCurrent}
+      onPress={onPress}
+      style={[styles.section, isCurrent && styles.current]}
+    >
       <Row>
         <Text variant="strong" style={layout.fill}>
           {name}
@@ -29,34 +41,25 @@ const SectionProgress = memo(function SectionProgress({ name, answered, deficien
           tone={answered === total ? 'success' : 'primary'}
         />
       )}
-    </>
+    </Touchable>
   );
-});
+}
 
 /** Every section with its progress. Choosing one jumps to it. */
 export function SectionList({ current, onChoose }) {
   const styles = useStyles();
-  const { sections, results, hasGeneral } = useRun();
+  const { sections, hasGeneral } = useRun();
 
   return (
     <View role="group" aria-label="Sections" style={styles.list}>
-      {(hasGeneral ? [...sections, GENERAL_SECTION] : sections).map((section, index) => {
-        const { name, items } = section;
-        const total = items.length;
-        const answered = total - unansweredIn(section, results).length;
-        const deficient = items.filter(({ id }) => results.get(id) === 'deficient').length;
-        return (
-          <Touchable
-            key={index}
-            aria-label={total ? `${name}, ${answered} of ${total}, ${deficient} deficient` : name}
-            aria-current={section === current}
-            onPress={() => onChoose(section)}
-            style={[styles.section, section === current && styles.current]}
-          >
-            <SectionProgress name={name} answered={answered} deficient={deficient} total={total} />
-          </Touchable>
-        );
-      })}
+      {(hasGeneral ? [...sections, GENERAL_SECTION] : sections).map((section, index) => (
+        <SectionButton
+          key={index}
+          section={section}
+          isCurrent={section === current}
+          onPress={() => onChoose(section)}
+        />
+      ))}
     </View>
   );
 }
