@@ -57,7 +57,11 @@ export default defineConfig([
   expo,
   {
     languageOptions: { ecmaVersion: 'latest' },
-    settings: { 'import/cache': { lifetime: Infinity }, 'import/ignore': ['node_modules'] },
+    settings: {
+      'import/cache': { lifetime: Infinity },
+      'import/core-modules': ['#sha1'],
+      'import/ignore': ['node_modules'],
+    },
     rules: {
       eqeqeq: 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],

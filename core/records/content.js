@@ -21,6 +21,6 @@ export function haveSameContent(one, other) {
   return EDITED_FIELDS[one.type].every((field) =>
     one.type === 'inspection' && field === 'status'
       ? editedStatusOf(one) === editedStatusOf(other)
-      : isEqual(one[field], other[field]),
+      : one[field] === other[field] || isEqual(one[field], other[field]),
   );
 }

@@ -3,7 +3,7 @@ import { assembleInspection } from '../inspections/content.js';
 import { summarizeInspection } from '../inspections/summary.js';
 import { haveSameContent } from '../records/content.js';
 import { parentIdOf, RECORD_TYPES } from '../records/types.js';
-import { nextVersion, overlay } from './merge.js';
+import { nextVersion } from './merge.js';
 import { initialServerFields } from './serverFields.js';
 
 function blankRecord(type, now) {
@@ -43,10 +43,12 @@ export class InspectionChange {
   /** The content as it now stands, with its summary worked out afresh. */
   get after() {
     if (!this.#after) {
-      const content = assembleInspection([...this.#current.values()]);
+      const records = [...this.#current.values()];
+      const content = assembleInspection(records);
       const inspection = { ...content.inspection, ...summarizeInspection(content, this.items) };
       // Any write stamps the inspection too, which is how a pull finds it.
-      if (this.edits.length > 0) inspection.stamp = this.author.stamp;
+      const { stamp } = this.author;
+      if (records.some((record) => record.stamp === stamp)) inspection.stamp = stamp;
       this.#after = { ...content, inspection };
     }
     return this.#after;
@@ -81,6 +83,11 @@ export class InspectionChange {
     return this.#current.get(id);
   }
 
+  /** The version of a record from before this write; undefined if it is new. */
+  getStored(id) {
+    return this.#stored.get(id);
+  }
+
   filter(predicate) {
     return [...this.#current.values()].filter(predicate);
   }
@@ -90,15 +97,20 @@ export class InspectionChange {
     return this.#stored.get(id)?.live === false && !this.get(id).live;
   }
 
-  /** Makes `record` the one that stands, and hides or shows what is under it to match. */
+  /**
+   * Makes `record` the current version, and updates `live` on its descendants to match.
+   * @param {object} record A new object: `live` and `stamp` are set on it in place.
+   */
   put(record) {
     const previous = this.get(record.id);
-    const live = !record.deleted && (this.get(parentIdOf(record))?.live ?? true);
-    const initial = previous ? null : initialServerFields(record.type, this.author.user);
-    this.keep(overlay(initial, record, { live, stamp: this.author.stamp }));
+    record.live = !record.deleted && (this.get(parentIdOf(record))?.live ?? true);
+    record.stamp = this.author.stamp;
+    const initialFields = previous ? null : initialServerFields(record.type, this.author.user);
+    this.keep(initialFields ? Object.assign(initialFields, record) : record);
 
-    if (previous && previous.live !== live) {
-      this.filter((child) => parentIdOf(child) === record.id).forEach((child) => this.put(child));
+    if (previous && previous.live !== record.live) {
+      const children = this.filter((child) => parentIdOf(child) === record.id);
+      for (const child of children) this.put({ ...child });
     }
   }
 

@@ -1,4 +1,4 @@
-import { v5 as uuidV5 } from 'uuid';
+import { deriveUuidV5 } from '../uuid/v5.js';
 import { toWire } from './wire.js';
 
 /**
@@ -10,7 +10,7 @@ export function conflictCopyOf(change, incoming, { record: winner, loser }) {
   const { deviceId, now } = change.author;
   const cause = `conflict ${deviceId} ${incoming.baseUpdatedAt} ${incoming.updatedAt}`;
   return {
-    id: uuidV5(cause, loser.id),
+    id: deriveUuidV5(cause, loser.id),
     inspectionId: change.id,
     recordId: loser.id,
     userId: loser.editedBy,

@@ -14,9 +14,6 @@ import { RECORD_TYPES } from '../records/types.js';
  * @property {boolean} live Neither deleted nor under a tombstone.
  */
 
-/** As a spread, which V8 runs several times slower on the hundreds of records in a push. */
-export const overlay = (...layers) => Object.assign({}, ...layers);
-
 const earlier = (one, other) => (one < other ? one : other);
 
 /** The `updatedAt` of an edit made at `time`: it names a version, so it must always move on. */
@@ -41,7 +38,11 @@ const lostTo = (stored, edit, [deviceId, , storedAt]) =>
 /** The stored record with the edit laid over it, so a tombstone keeps what it hides. */
 function applyEdit(stored, incoming, { deviceId, userId, now }) {
   const updatedAt = earlier(incoming.updatedAt, now);
-  const edit = overlay(stored, incoming, { updatedAt, deviceId, editedBy: userId });
+  // V8 runs Object.assign several times faster than a spread, and a push has hundreds of records.
+  const edit = Object.assign({}, stored, incoming);
+  edit.updatedAt = updatedAt;
+  edit.deviceId = deviceId;
+  edit.editedBy = userId;
   const { madeAt } = RECORD_TYPES[edit.type];
   if (madeAt) edit[madeAt] ??= stored?.[madeAt] ?? updatedAt;
   if (edit.type === 'inspection' && isFinished(edit)) {
@@ -56,6 +57,15 @@ function reconcile(winner, loser) {
   return blend === winner ? winner : { ...blend, deviceId: null };
 }
 
+/** Sets `updatedAt` and the pushing device's receipt on `record`, which must be a new object. */
+function setVersion(record, updatedAt, incoming, deviceId) {
+  const receipt = [deviceId, incoming.updatedAt, updatedAt];
+  const otherReceipts = record.receipts?.filter(([id]) => id !== deviceId);
+  record.updatedAt = updatedAt;
+  record.receipts = otherReceipts ? [...otherReceipts, receipt] : [receipt];
+  return record;
+}
+
 /**
  * Decides what one pushed record does to the stored one.
  * @param {StoredRecord | undefined} stored
@@ -67,24 +77,25 @@ function reconcile(winner, loser) {
  */
 export function mergeRecord(stored, incoming, push) {
   const edit = applyEdit(stored, incoming, push);
-  const isOwn = ([deviceId]) => deviceId === push.deviceId;
-  const stand = (content) => {
-    const updatedAt =
-      content === stored ? stored.updatedAt : nextVersion(stored?.updatedAt, edit.updatedAt);
-    const others = stored?.receipts.filter((receipt) => !isOwn(receipt)) ?? [];
-    const receipts = [...others, [push.deviceId, incoming.updatedAt, updatedAt]];
-    return overlay(content, { updatedAt, receipts });
-  };
-  if (!stored) return { record: stand(edit) };
+  const acceptVersion = (content) =>
+    content === stored
+      ? setVersion({ ...stored }, stored.updatedAt, incoming, push.deviceId)
+      : setVersion(
+          content,
+          nextVersion(stored?.updatedAt, edit.updatedAt),
+          incoming,
+          push.deviceId,
+        );
+  if (!stored) return { record: acceptVersion(edit) };
 
-  const receipt = stored.receipts.find(isOwn);
+  const receipt = stored.receipts.find(([deviceId]) => deviceId === push.deviceId);
   const sawStored = incoming.baseUpdatedAt === stored.updatedAt;
   if (!sawStored && receipt && isReplay(incoming, receipt, push.now)) {
     return lostTo(stored, edit, receipt) ? { record: stored, loser: edit } : { record: stored };
   }
-  if (haveSameContent(stored, edit)) return { record: stand(stored) };
-  if (sawStored || stored.deviceId === push.deviceId) return { record: stand(edit) };
+  if (haveSameContent(stored, edit)) return { record: acceptVersion(stored) };
+  if (sawStored || stored.deviceId === push.deviceId) return { record: acceptVersion(edit) };
 
   const [winner, loser] = edit.updatedAt > stored.updatedAt ? [edit, stored] : [stored, edit];
-  return { record: stand(reconcile(winner, loser)), loser };
+  return { record: acceptVersion(reconcile(winner, loser)), loser };
 }

@@ -1,4 +1,4 @@
-import { compact, groupBy, sortBy, uniq } from 'es-toolkit';
+import { compact, groupBy, partition } from 'es-toolkit';
 import { tellsOfAnEdit } from '../actions/eventKinds.js';
 import { invalidField, Problem } from '../problems.js';
 import { haveSameContent } from '../records/content.js';
@@ -21,17 +21,29 @@ import { orRefusal, toWire } from './wire.js';
  * @property {object[]} people The company's users; needed when the push names an assignee.
  */
 
-/** Parents first. Among one type, deletions make room first, and one record's versions keep order. */
-function inWorkingOrder(entries) {
-  const byType = groupBy(entries, ({ incoming }) => incoming?.type);
-  return Object.keys(RECORD_TYPES).flatMap((type) => {
-    const ofType = byType[type] ?? [];
-    const editedIds = new Set(ofType.map(({ incoming }) => !incoming.deleted && incoming.id));
-    return sortBy(ofType, [
-      ({ incoming }) => editedIds.has(incoming.id),
-      ({ incoming }) => incoming.updatedAt,
-    ]);
-  });
+function compareByUpdatedAt({ incoming: first }, { incoming: second }) {
+  if (first.updatedAt === second.updatedAt) return 0;
+  return first.updatedAt < second.updatedAt ? -1 : 1;
+}
+
+/** Oldest first, after the deletions: they free up capacity, unless the record is also edited. */
+function sortEntriesOfOneType(entries) {
+  const isEdited = (id) => entries.some(({ incoming }) => incoming.id === id && !incoming.deleted);
+  const [deletions, others] = partition(
+    entries.sort(compareByUpdatedAt),
+    ({ incoming }) => incoming.deleted && !isEdited(incoming.id),
+  );
+  return [...deletions, ...others];
+}
+
+/** The order in which entries are applied: unreadable ones, then parents before children. */
+function sortEntries(entries) {
+  const entriesByType = groupBy(entries, ({ incoming }) => incoming?.type ?? 'unreadable');
+  const sorted = entriesByType.unreadable ?? [];
+  for (const type of Object.keys(RECORD_TYPES)) {
+    sorted.push(...sortEntriesOfOneType(entriesByType[type] ?? []));
+  }
+  return sorted;
 }
 
 class Push {
@@ -140,14 +152,18 @@ function resultOf({ id, incoming }, { change, conflict, error }) {
  */
 export function applyPush(entries, known, author) {
   const push = new Push(known, author, compact(entries.map((entry) => entry.incoming)));
-  const unreadable = entries.filter((entry) => entry.error);
-  const outcomes = new Map(
-    [...unreadable, ...inWorkingOrder(entries)].map((entry) => [entry, push.apply(entry)]),
-  );
-  const writes = [...outcomes.values()].filter((outcome) => outcome.wrote);
+  const outcomes = new Map();
+  const changes = new Set();
+  const conflicts = [];
+  for (const entry of sortEntries(entries)) {
+    const outcome = push.apply(entry);
+    outcomes.set(entry, outcome);
+    if (outcome.wrote) changes.add(outcome.change);
+    if (outcome.wrote && outcome.conflict) conflicts.push(outcome.conflict);
+  }
   return {
-    changes: uniq(writes.map(({ change }) => change)),
-    conflicts: writes.flatMap(({ conflict }) => conflict ?? []),
+    changes: [...changes],
+    conflicts,
     results: () => entries.map((entry) => resultOf(entry, outcomes.get(entry))),
   };
 }

@@ -31,16 +31,20 @@ export function orRefusal(work) {
 // Twice as quick. Compiling needs eval, so the app's own parsing goes without it.
 const compiled = memoize((schema) => z.compile(schema));
 
+function parseEntry(input) {
+  const { incoming, error } = orRefusal(() => ({
+    incoming: parseInput(compiled(schemaFor(input)), input),
+  }));
+  return { id: typeof input?.id === 'string' ? input.id : null, incoming, error };
+}
+
 /** @returns {PushEntry[]} */
 export function readPush(records) {
   if (records.length > BOUNDS.pushRecords) {
     const message = `Send at most ${counted(BOUNDS.pushRecords, 'record')} at a time.`;
     throw new Problem('too_large', { message });
   }
-  return records.map((input) => ({
-    id: typeof input?.id === 'string' ? input.id : null,
-    ...orRefusal(() => ({ incoming: parseInput(compiled(schemaFor(input)), input) })),
-  }));
+  return records.map(parseEntry);
 }
 
 /** A stored record as clients see it, without the server's bookkeeping. */

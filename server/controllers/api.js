@@ -46,6 +46,8 @@ async function answer(services, route, req, res) {
   if (route.upload) await readUpload(req, res, route.upload);
   else if (route.body) await readJson(req, res);
   const body = route.body && parseInput(route.body, req.body ?? {});
+  // `req` outlives the response until a major garbage collection, so release the raw body now.
+  req.body = undefined;
 
   const result = await route.handle({
     services,

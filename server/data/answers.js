@@ -1,13 +1,17 @@
-import { isEqual } from 'es-toolkit';
-
 // All of an inspection's answers share one row, which is much quicker to write than a row each.
 // Within it, a run of answers left by one write says what they share only once.
 
 const soleReceipt = (deviceId, updatedAt) => [[deviceId, updatedAt, updatedAt]];
 
+function isSoleReceipt(receipts, deviceId, updatedAt) {
+  if (receipts.length !== 1) return false;
+  const [senderId, sentAt, storedAt] = receipts[0];
+  return senderId === deviceId && sentAt === updatedAt && storedAt === updatedAt;
+}
+
 function packAnswer({ id, itemId, result, deleted, updatedAt, deviceId, receipts }) {
   const packed = [id, itemId, result, deleted, updatedAt];
-  return isEqual(receipts, soleReceipt(deviceId, updatedAt)) ? packed : [...packed, receipts];
+  return isSoleReceipt(receipts, deviceId, updatedAt) ? packed : [...packed, receipts];
 }
 
 /** The `inspection_answers` row that holds an inspection's itemResponse records. */

@@ -38,9 +38,12 @@ const UPSERTS = [
   UPSERT_OUTCOMES,
   ...childWriters.map(({ upsert }) => upsert),
 ];
-const SAVE = `
-  with ${UPSERTS.map((upsert, n) => `saved_${n} as (${upsert} returning 1)`).join(', ')}
-  select (${UPSERTS.map((_, n) => `(select count(*) from saved_${n})`).join(' + ')})::int as count`;
+
+function buildSaveStatement(upserts) {
+  const tables = upserts.map((upsert, index) => `saved_${index} as (${upsert} returning 1)`);
+  const counts = upserts.map((_, index) => `(select count(*) from saved_${index})`);
+  return `with ${tables.join(', ')} select (${counts.join(' + ')})::int as count`;
+}
 
 /** One list of rows for each of the upserts. */
 function rowsOf(change) {
@@ -68,12 +71,20 @@ function rowsOf(change) {
  */
 export async function saveChanges(trx, changes) {
   const rowsByChange = changes.map(rowsOf);
-  const lists = UPSERTS.map((_, n) => rowsByChange.flatMap((rows) => rows[n]));
-  const bindings = lists.map((list) => JSON.stringify(list));
-  const { rows } = await trx.raw(SAVE, bindings).options({ name: 'save records' });
+  const batches = UPSERTS.map((upsert, index) => ({
+    index,
+    upsert,
+    rows: rowsByChange.flatMap((rows) => rows[index]),
+  })).filter(({ rows }) => rows.length > 0);
+
+  const statement = buildSaveStatement(batches.map(({ upsert }) => upsert));
+  const bindings = batches.map(({ rows }) => JSON.stringify(rows));
+  // Each combination of tables is its own prepared statement.
+  const name = `save records ${batches.map(({ index }) => index).join()}`;
+  const { rows } = await trx.raw(statement, bindings).options({ name });
 
   // Only a race gets here: the push is undone, and its retry finds the id taken.
-  if (rows[0].count !== sumBy(lists, (list) => list.length)) {
+  if (rows[0].count !== sumBy(batches, (batch) => batch.rows.length)) {
     throw new Error('Another company stored a record with the same id during this write');
   }
 }

@@ -44,14 +44,17 @@ export async function findContent(db, inspectionId) {
   return records?.[0].live ? assembleInspection(records) : undefined;
 }
 
+// `limit 1` forces an index lookup per id. A plain join keeps the sequential scan that was planned
+// while the tables were small.
 const LOCATE = `
-  select found.id, inspection_id, company_id, group_id
-  from (
-    select id, id as inspection_id from inspections
-    ${CHILD_TABLES.map(({ name }) => `union all select id, inspection_id from ${name}`).join(' ')}
+  select requested.id, owner.id as inspection_id, owner.company_id, owner.group_id
+  from unnest(?::uuid[]) as requested (id)
+  cross join lateral (
+    select id as inspection_id from inspections where id = requested.id
+    ${CHILD_TABLES.map(({ name }) => `union all select inspection_id from ${name} where id = requested.id`).join(' ')}
+    limit 1
   ) as found
-  join inspections on inspections.id = found.inspection_id
-  where found.id = any(?)`;
+  cross join lateral (select * from inspections where id = found.inspection_id limit 1) as owner`;
 
 /** For each of `ids` that is in use in any company, the inspection that holds it. */
 export async function locateRecords(db, ids) {

@@ -16,12 +16,15 @@ export async function findCount(db, { companyId, month, counter }) {
   return row?.[counter] ?? 0;
 }
 
+const INCREMENT = `
+  insert into usage_counters (company_id, month, :counter:) values (:companyId, :month, :amount)
+  on conflict (company_id, month) do update set :counter: = usage_counters.:counter: + :amount
+  returning :counter: as count`;
+
 /** @returns {Promise<number>} The new count. */
 export async function addToCount(db, { companyId, month, counter }, amount) {
-  const [row] = await db('usageCounters')
-    .insert({ companyId, month, [counter]: amount }, [counter])
-    .onConflict(['companyId', 'month'])
-    .merge({ [counter]: db.raw('?? + ?', [`usageCounters.${counter}`, amount]) })
+  const { rows } = await db
+    .raw(INCREMENT, { companyId, month, counter, amount })
     .options({ name: `add to ${counter}` });
-  return row[counter];
+  return rows[0].count;
 }

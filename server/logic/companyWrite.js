@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { advanceChangeClock } from '../data/changeClock.js';
+import { runInTransaction } from '../data/transaction.js';
 
 /**
  * @typedef {object} CompanyWrite
@@ -35,7 +36,7 @@ async function inTurn(db, companyId, work) {
  */
 export const inCompanyWrite = ({ db, clock }, companyId, work) =>
   inTurn(db, companyId, () =>
-    db.transaction(async (trx) => {
+    runInTransaction(db, async (trx) => {
       const now = clock.now();
       const company = await advanceChangeClock(trx, companyId, now);
       return work({ trx, company, stamp: company.changeClock, now });

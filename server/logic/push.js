@@ -2,7 +2,7 @@ import { canSeeGroup, canSeeInspection } from '@toeboard/core/inspections/access
 import { parentIdOf } from '@toeboard/core/records/types.js';
 import { applyPush } from '@toeboard/core/sync/push.js';
 import { readPush } from '@toeboard/core/sync/wire.js';
-import { compact, isSubset, partition, uniq } from 'es-toolkit';
+import { compact, isSubset, partition, union, uniq } from 'es-toolkit';
 import { findChecklists } from '../data/checklists.js';
 import { insertConflictCopies } from '../data/conflictCopies.js';
 import { listGroups } from '../data/groups.js';
@@ -21,20 +21,23 @@ async function usableGroupIds(trx, user, wanted) {
 
 /** @returns {Promise<import('@toeboard/core/sync/push.js').Known>} */
 async function gatherKnown(trx, user, sent) {
-  const ownIds = sent.map(({ type, id }) => type !== 'itemResponse' && id);
-  const located = await locateRecords(trx, compact(uniq([...ownIds, ...sent.map(parentIdOf)])));
+  // An answer has no row of its own, and references nothing but its inspection.
+  const nonAnswers = sent.filter(({ type }) => type !== 'itemResponse');
+  const ids = union(distinct(nonAnswers, 'id'), compact(sent.map(parentIdOf)));
+  const located = await locateRecords(trx, ids);
   const [reachable, foreign] = partition(located, (home) => canSeeInspection(user, home));
   const inspections = await findRecords(trx, distinct(reachable, 'inspectionId'));
 
   const stored = [...inspections.values()].map(([inspection]) => inspection);
-  const checklistIds = distinct([...stored, ...sent], 'checklistId');
+  const checklistIds = distinct([...stored, ...nonAnswers], 'checklistId');
   const checklists = await findChecklists(trx, user.companyId, checklistIds);
+  const hasAssignee = nonAnswers.some((record) => record.assigneeId);
   return {
     inspections,
     foreignIds: new Set(distinct(foreign, 'id')),
     checklists: new Map(checklists.map(({ id, items }) => [id, items])),
-    groupIds: await usableGroupIds(trx, user, distinct(sent, 'groupId')),
-    people: sent.some((record) => record.assigneeId) ? await listUsers(trx, user.companyId) : [],
+    groupIds: await usableGroupIds(trx, user, distinct(nonAnswers, 'groupId')),
+    people: hasAssignee ? await listUsers(trx, user.companyId) : [],
   };
 }
 

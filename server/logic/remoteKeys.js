@@ -4,9 +4,9 @@ import { listImages } from '../data/media.js';
 /** Gives each record that names a new image its `remoteKey`, if those bytes are already here. */
 export async function fillRemoteKeys({ trx, company }, changes) {
   const named = changes.flatMap((change) =>
-    change.edits
-      .filter(({ before, after }) => after.sha256 && after.sha256 !== before?.sha256)
-      .map(({ after: { type, id, sha256 } }) => ({ change, type, id, sha256 })),
+    change
+      .filter(({ id, sha256 }) => sha256 && sha256 !== change.getStored(id)?.sha256)
+      .map(({ type, id, sha256 }) => ({ change, type, id, sha256 })),
   );
   if (named.length === 0) return;
 

@@ -2,7 +2,7 @@ import { Problem } from '@toeboard/core/problems.js';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { milliseconds } from 'date-fns/milliseconds';
 import { deleteSession, extendSession, findSessionUser, insertSession } from '../data/sessions.js';
-import { sessionIdOf, signAccessToken } from './accessTokens.js';
+import { readSessionId, signAccessToken } from './accessTokens.js';
 import { readCompany } from './companies.js';
 import { newToken, sha256Of } from './secrets.js';
 import { presentUser } from './users.js';
@@ -48,4 +48,4 @@ export async function closeSession({ db }, refreshToken) {
 
 /** The user behind a request, as they stand now. */
 export const authenticate = async ({ config, db }, accessToken) =>
-  requireSessionUser(db, await sessionIdOf(config, accessToken));
+  requireSessionUser(db, await readSessionId(config, accessToken));
