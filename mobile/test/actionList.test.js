@@ -72,6 +72,31 @@ test('several actions are reassigned or moved at once, only to someone who can s
   await expectActions(range(3).map(() => ({ dueDate: inDays(7) })));
 });
 
+test('an older closed action is found by search, and opens with its finding', async () => {
+  const { server, visit } = aCompany();
+  range(WORKING_SET_SUBMITTED).forEach(() => visit([]).submit());
+  // The in-memory server has no working set, so its pull is fixed before the old action is added.
+  server.routes['GET /sync'] = server.store.pull(server.user);
+  const old = visit([{ title: 'Fix the old gate', ...CLOSED }]);
+  old.submit();
+  const row = { ...old.actions[0], inspectionId: old.inspection.id, siteName: 'Riverside Tower' };
+  server.routes['GET /actions/counts'] = { closed: 1 };
+  server.routes[`GET /actions/${row.id}`] = row;
+  server.routes['GET /actions'] = ({ query }) => ({
+    actions: query.search === 'gate' ? [row] : [],
+    next: null,
+  });
+  await openApp({ server, path: 'actions?status=closed' });
+  await expectText('Closed 1');
+  await expectListed([]);
+
+  await press('Search');
+  await fill({ 'Search by action, site or party': 'gate' });
+  await press(/Fix the old gate/);
+
+  await expectText('No guardrail on the east edge.');
+});
+
 test('closed actions that are older than the device holds come from the server', async () => {
   const { server, visit } = aCompany();
   range(WORKING_SET_SUBMITTED).forEach(() => visit([]).submit());
