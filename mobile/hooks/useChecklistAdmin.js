@@ -2,13 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { checklistFileName, TEMPLATE_FILE_NAME } from '@toeboard/core/checklists/fileNames.js';
 import { shareFile } from '../services/sharing';
 import { showErrorToast } from '../services/toast.js';
+import { useApiMutation } from './useApiMutation.js';
 import { useWorkspace } from './useWorkspace.js';
 
 /** A change on the server, after which the device's own checklists are brought up to date. */
 function useLibraryChange(change) {
-  const { api, checklists } = useWorkspace();
-  return useMutation({
-    mutationFn: (input) => change(api, input),
+  const { checklists } = useWorkspace();
+  return useApiMutation(change, {
     // The change stands even if this fails, and the next sync tries again.
     onSuccess: () => checklists.refresh().catch(showErrorToast),
   });

@@ -1,12 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
 import { showErrorToast } from '../services/toast.js';
+import { useApiMutation } from './useApiMutation.js';
 import { useWorkspace } from './useWorkspace.js';
 
 /** A change on the server, after which the device's copy of the account is brought up to date. */
 export function useAccountChange(change) {
-  const { api, account } = useWorkspace();
-  return useMutation({
-    mutationFn: (input) => change(api, input),
+  const { account } = useWorkspace();
+  return useApiMutation(change, {
     // The change stands even if this fails, and the next sync tries again.
     onSuccess: () => account.refresh().catch(showErrorToast),
   });

@@ -1,5 +1,6 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from './useApi.js';
+import { useApiMutation } from './useApiMutation.js';
 
 const KEY = ['integrations'];
 const POLL_MS = 3000;
@@ -16,10 +17,8 @@ export function useIntegrations() {
 }
 
 function useIntegrationCall(call) {
-  const api = useApi();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (integration) => call(api, integration),
+  return useApiMutation(call, {
     onSuccess: () => queryClient.invalidateQueries({ queryKey: KEY }),
   });
 }

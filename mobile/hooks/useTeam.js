@@ -1,5 +1,5 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useApi } from './useApi.js';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useApiMutation } from './useApiMutation.js';
 import { useAccountChange } from './useCompany.js';
 import { useWorkspace } from './useWorkspace.js';
 
@@ -19,10 +19,8 @@ export function useInvitations() {
 }
 
 function useInvitationCall(call) {
-  const api = useApi();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (invitation) => call(api, invitation),
+  return useApiMutation(call, {
     onSettled: () => queryClient.invalidateQueries({ queryKey: KEY }),
   });
 }

@@ -1,12 +1,4 @@
-import { FormField } from './FormField.js';
+import { ControlledField } from './ControlledField.js';
 import { PickerInput } from './PickerInput.js';
 
-export function PickerField({ control, name, label, hint, ...props }) {
-  return (
-    <FormField control={control} name={name} label={label} hint={hint}>
-      {({ value, onChange }, invalid) => (
-        <PickerInput {...props} label={label} invalid={invalid} value={value} onChange={onChange} />
-      )}
-    </FormField>
-  );
-}
+export const PickerField = (props) => <ControlledField {...props} Input={PickerInput} />;

@@ -1,5 +1,4 @@
-import { Chip } from '../ui/Chip.js';
-import { ChipRow } from '../ui/ChipRow.js';
+import { RadioChips } from '../ui/RadioChips.js';
 import { FormField } from './FormField.js';
 
 /** One of two or three `options`, all in view. */
@@ -7,17 +6,7 @@ export function RadioField({ options, ...field }) {
   return (
     <FormField {...field}>
       {({ value, onChange }) => (
-        <ChipRow wrap role="radiogroup" aria-label={field.label}>
-          {options.map((option) => (
-            <Chip
-              key={option.value}
-              role="radio"
-              label={option.label}
-              selected={option.value === value}
-              onPress={() => onChange(option.value)}
-            />
-          ))}
-        </ChipRow>
+        <RadioChips wrap label={field.label} options={options} value={value} onChange={onChange} />
       )}
     </FormField>
   );

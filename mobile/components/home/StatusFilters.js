@@ -1,7 +1,6 @@
 import { INSPECTION_STATUSES } from '@toeboard/core/inspections/status.js';
 import { ARCHIVED, THIS_MONTH } from '../../constants/inspectionFilters.js';
-import { Chip } from '../ui/Chip.js';
-import { ChipRow } from '../ui/ChipRow.js';
+import { RadioChips } from '../ui/RadioChips.js';
 
 export const STATUS_FILTERS = [
   { value: undefined, label: 'All' },
@@ -15,17 +14,5 @@ export function StatusFilters({ value, onChange }) {
   const shown = STATUS_FILTERS.filter(
     (filter) => filter.value !== THIS_MONTH || value === THIS_MONTH,
   );
-  return (
-    <ChipRow role="radiogroup" aria-label="Status">
-      {shown.map((filter) => (
-        <Chip
-          key={filter.label}
-          role="radio"
-          label={filter.label}
-          selected={filter.value === value}
-          onPress={() => onChange(filter.value)}
-        />
-      ))}
-    </ChipRow>
-  );
+  return <RadioChips label="Status" options={shown} value={value} onChange={onChange} />;
 }

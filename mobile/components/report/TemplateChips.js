@@ -6,12 +6,16 @@ import {
 import { useController } from 'react-hook-form';
 import { useCurrentPlan } from '../../hooks/useCurrentPlan.js';
 import { showPaywall } from '../../services/paywall.js';
-import { Chip } from '../ui/Chip.js';
-import { ChipRow } from '../ui/ChipRow.js';
+import { RadioChips } from '../ui/RadioChips.js';
 
 export function TemplateChips({ control, wrap }) {
   const plan = useCurrentPlan();
   const { field } = useController({ control, name: 'template' });
+  const options = Object.entries(REPORT_TEMPLATES).map(([template, { label }]) => ({
+    value: template,
+    label,
+    icon: !isTemplateInPlan(template, plan) && 'lock-closed',
+  }));
 
   async function choose(template) {
     if (isTemplateInPlan(template, plan) || (await showPaywall(templateRefusal(template)))) {
@@ -20,17 +24,12 @@ export function TemplateChips({ control, wrap }) {
   }
 
   return (
-    <ChipRow wrap={wrap} role="radiogroup" aria-label="Template">
-      {Object.entries(REPORT_TEMPLATES).map(([template, { label }]) => (
-        <Chip
-          key={template}
-          role="radio"
-          label={label}
-          icon={!isTemplateInPlan(template, plan) && 'lock-closed'}
-          selected={template === field.value}
-          onPress={() => choose(template)}
-        />
-      ))}
-    </ChipRow>
+    <RadioChips
+      wrap={wrap}
+      label="Template"
+      options={options}
+      value={field.value}
+      onChange={choose}
+    />
   );
 }
