@@ -2,10 +2,16 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from './useApi.js';
 
 const KEY = ['schedules'];
+const POLL_INTERVAL_MS = 3000;
+const POLL_DURATION_MS = 60_000;
 
-export function useSchedules() {
+export function useSchedules(queryOptions) {
   const api = useApi();
-  return useQuery({ queryKey: KEY, queryFn: async () => (await api.get('/schedules')).schedules });
+  return useQuery({
+    queryKey: KEY,
+    queryFn: async () => (await api.get('/schedules')).schedules,
+    ...queryOptions,
+  });
 }
 
 function useScheduleCall(call) {
@@ -28,5 +34,13 @@ export const useSaveSchedule = () =>
 export const useDeleteSchedule = () =>
   useScheduleCall((api, { id }) => api.delete(`/schedules/${id}`));
 
-export const useSendSchedule = () =>
-  useScheduleCall((api, { id }) => api.post(`/schedules/${id}/send`));
+export function useSendSchedule() {
+  const sending = useScheduleCall((api, { id }) => api.post(`/schedules/${id}/send`));
+  // The mail is sent by a job, so a failure is recorded only after the request has returned.
+  const wasSentRecently = () => Date.now() - sending.submittedAt < POLL_DURATION_MS;
+  useSchedules({
+    refetchOnMount: false,
+    refetchInterval: () => sending.isSuccess && wasSentRecently() && POLL_INTERVAL_MS,
+  });
+  return sending;
+}

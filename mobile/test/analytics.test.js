@@ -53,7 +53,12 @@ test('a schedule needs a recipient, and is listed once it is saved', async () =>
   const server = serverWith({
     'GET /schedules': () => ({ schedules }),
     'POST /schedules': ({ body }) =>
-      (schedules[0] = { ...body, id: 'first', nextRunAt: '2027-01-11T07:00:00.000Z' }),
+      (schedules[0] = {
+        ...body,
+        id: 'first',
+        failures: [],
+        nextRunAt: '2027-01-11T07:00:00.000Z',
+      }),
   });
   await openApp({ server, path: 'admin/schedules' });
   await expectText('No scheduled reports');
@@ -66,4 +71,33 @@ test('a schedule needs a recipient, and is listed once it is saved', async () =>
   await press('Save');
   await expectText('Next report');
   await expectText('owner@example.com');
+});
+
+test('a schedule shows the recipient and the reason when its mail is refused', async () => {
+  const failure = {
+    email: 'owner@example.com',
+    reason: 'The mail server said: 550 No such mailbox',
+  };
+  const schedule = {
+    id: 'first',
+    name: 'Weekly review',
+    cadence: 'weekly',
+    recipients: [failure.email],
+    filterJson: {},
+    nextRunAt: '2027-01-11T07:00:00.000Z',
+  };
+  // The first load and the refetch after the send both precede the job that records the failure.
+  const getFailures = jest
+    .fn(() => [failure])
+    .mockReturnValueOnce([])
+    .mockReturnValueOnce([]);
+  const server = serverWith({
+    'GET /schedules': () => ({ schedules: [{ ...schedule, failures: getFailures() }] }),
+    'POST /schedules/{id}/send': () => undefined,
+  });
+  await openApp({ server, path: 'admin/schedules' });
+
+  await press('Send now: Weekly review');
+  await expectText('Not sent to owner@example.com');
+  await expectText(failure.reason);
 });

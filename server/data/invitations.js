@@ -1,6 +1,6 @@
 import { returningOne } from './rows.js';
 
-const SHOWN = ['id', 'email', 'role', 'groupIds', 'expiresAt'];
+const SHOWN = ['id', 'email', 'role', 'groupIds', 'expiresAt', 'failureReason'];
 
 export const listInvitations = (db, companyId) =>
   db('invitations').where({ companyId }).select(SHOWN).orderBy('email');
@@ -15,8 +15,8 @@ export const saveInvitation = (db, invitation) =>
 export const findInvitation = (db, companyId, id) =>
   db('invitations').where({ companyId, id }).first(SHOWN);
 
-export const setInvitationCode = (db, id, codeHash) =>
-  returningOne(db('invitations').where({ id }).update({ codeHash }));
+export const updateInvitation = (db, id, changes) =>
+  returningOne(db('invitations').where({ id }).update(changes));
 
 /** Removes and gives the invitation that the code is good for. */
 export const takeInvitation = (db, { email, codeHash }, now) =>

@@ -24,3 +24,13 @@ export const removeRecipient = (db, { companyId, email }) =>
   db('scheduledReports')
     .where({ companyId })
     .update({ recipients: db.raw('array_remove(recipients, ?)', [email]) });
+
+/** @param {string | null} reason Why the mail to `email` failed. Null removes the entry. */
+export const setFailureReason = (db, { scheduleId, email }, reason) =>
+  db('scheduledReports')
+    .where({ id: scheduleId })
+    .update({
+      failureReasons: db.raw('jsonb_strip_nulls(failure_reasons || ?::jsonb)', [
+        JSON.stringify({ [email]: reason }),
+      ]),
+    });

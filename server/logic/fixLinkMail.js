@@ -6,7 +6,7 @@ import { eventIdFor } from '@toeboard/core/records/ids.js';
 import { findFixLink, listFixLinks, updateFixLink } from '../data/fixLinks.js';
 import { findContent } from '../data/records.js';
 import { fixLinkBlocks, handoverMail, updateMail } from '../mail/fixLinks.js';
-import { isRefusal } from '../services/mailer.js';
+import { explainMailFailure, isRefusal } from '../services/mailer.js';
 import { inCompanyWrite } from './companyWrite.js';
 import { grantLink, mintFixUrl, viewThrough } from './fixLinkAccess.js';
 import { messageIdFor } from './mail.js';
@@ -53,7 +53,7 @@ export async function mailFixLink(services, { linkId, actionIds, eventId }, { id
     });
   } catch (error) {
     if (!isRefusal(error) && !isLastTry) throw error;
-    failure = isRefusal(error) ? error.response : 'The mail server could not be reached.';
+    failure = explainMailFailure(error);
   }
   await recordDelivery(services, view, { actions, cause: id, failure });
 }

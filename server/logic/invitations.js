@@ -8,8 +8,8 @@ import {
   findInvitation,
   listInvitations,
   saveInvitation,
-  setInvitationCode,
   takeInvitation,
+  updateInvitation,
 } from '../data/invitations.js';
 import { findUser, findUserByEmail } from '../data/users.js';
 import { invitationMail } from '../mail/accounts.js';
@@ -42,9 +42,13 @@ export async function invite(services, { id: invitedBy, companyId }, { email, ro
   }
 
   const expiresAt = addHours(clock.now(), DAYS * 24);
-  const fields = { companyId, invitedBy, email, role, groupIds, expiresAt, codeHash: null };
+  const fields = { companyId, invitedBy, email, role, groupIds, expiresAt };
   return db.transaction(async (trx) => {
-    const invitation = await saveInvitation(trx, fields);
+    const invitation = await saveInvitation(trx, {
+      ...fields,
+      codeHash: null,
+      failureReason: null,
+    });
     await jobs.queue(trx, 'mail-invitation', { id: invitation.id });
     return invitation;
   });
@@ -65,7 +69,7 @@ export async function revokeInvitation({ db }, admin, id) {
 export async function mailInvitation(services, { id }) {
   const { config, db } = services;
   const code = newCode();
-  const invitation = await setInvitationCode(db, id, hashCode(config, code));
+  const invitation = await updateInvitation(db, id, { codeHash: hashCode(config, code) });
   if (!invitation) return;
 
   const { email, role, companyId, invitedBy } = invitation;
@@ -75,11 +79,12 @@ export async function mailInvitation(services, { id }) {
   ]);
   const url = `${config.publicUrl}/accept-invite?${new URLSearchParams({ email, code })}`;
   const names = { inviterName: inviter.name, companyName: company.name };
-  await deliverMail(services, {
+  const mail = {
     to: email,
     replyTo: inviter.email,
     ...invitationMail({ ...names, role, code, url, days: DAYS }),
-  });
+  };
+  await deliverMail(services, mail, (failureReason) => updateInvitation(db, id, { failureReason }));
 }
 
 export async function acceptInvitation(services, { email, code, name, password }) {

@@ -4,7 +4,7 @@ import { brandingOf } from '@toeboard/core/reports/branding.js';
 import { REPORT_FORMATS, reportFileName } from '@toeboard/core/reports/formats.js';
 import { findCompany } from '../data/companies.js';
 import { listGroups } from '../data/groups.js';
-import { findSchedule } from '../data/schedules.js';
+import { findSchedule, setFailureReason } from '../data/schedules.js';
 import { listUsers } from '../data/users.js';
 import { analyticsMail } from '../mail/analytics.js';
 import { analyticsHtml } from '../reports/analytics.js';
@@ -46,10 +46,13 @@ export async function mailScheduledReport(services, { scheduleId, email, period 
     contentType: REPORT_FORMATS.pdf.mimeType,
     content: await printPdf(services.printer, (urlOf) => analyticsHtml(report, urlOf), images),
   };
-  await deliverMail(services, {
+  const mail = {
     ...analyticsMail(report),
     to: email,
     messageId: messageIdFor(services.config, id),
     attachments: [attachment],
-  });
+  };
+  await deliverMail(services, mail, (reason) =>
+    setFailureReason(services.db, { scheduleId, email }, reason),
+  );
 }

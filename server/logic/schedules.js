@@ -15,9 +15,12 @@ import {
 import { calendarFor } from './actions.js';
 import { spendTry } from './rateLimits.js';
 
-const present = (schedule, timeZone) => ({
+const present = ({ failureReasons, ...schedule }, timeZone) => ({
   ...omit(schedule, ['nextRunDate']),
   nextRunAt: runMomentOn(schedule.nextRunDate, timeZone),
+  failures: schedule.recipients
+    .filter((email) => failureReasons[email])
+    .map((email) => ({ email, reason: failureReasons[email] })),
 });
 
 function found(schedule) {

@@ -128,3 +128,36 @@ test("a deactivated user gets no more of the company's reports", async () => {
   const { body } = await admin.post(`/schedules/${schedule.id}/send`).expect(422);
   assert.equal(body.error.message, 'Add at least one recipient');
 });
+
+/** Sends a schedule to two recipients, of whom the mail server refuses the first. */
+async function sendWithRefusal() {
+  const [refusedEmail, acceptedEmail] = [anAddress('site_office'), anAddress()];
+  const { admin, schedule } = await aSchedule({ recipients: [refusedEmail, acceptedEmail] });
+  server.inbox.refuse = ({ to }) => (to === refusedEmail ? 'No such mailbox' : null);
+  await admin.ok.post(`/schedules/${schedule.id}/send`);
+  await server.settle();
+  server.inbox.refuse = null;
+  return { admin, schedule, refusedEmail, acceptedEmail };
+}
+
+const getFailures = async (admin) => (await admin.ok.get('/schedules')).schedules[0].failures;
+
+test('a schedule lists a refused recipient with the reason', async () => {
+  const { admin, refusedEmail } = await sendWithRefusal();
+  assert.deepEqual(await getFailures(admin), [
+    { email: refusedEmail, reason: 'The mail server said: 550 No such mailbox' },
+  ]);
+});
+
+test('a failure is cleared by the next accepted mail to that recipient', async () => {
+  const { admin, schedule } = await sendWithRefusal();
+  await admin.ok.post(`/schedules/${schedule.id}/send`);
+  await server.settle();
+  assert.deepEqual(await getFailures(admin), []);
+});
+
+test('a failure is not listed once its recipient is removed', async () => {
+  const { admin, schedule, acceptedEmail } = await sendWithRefusal();
+  await admin.ok.put(`/schedules/${schedule.id}`, { ...schedule, recipients: [acceptedEmail] });
+  assert.deepEqual(await getFailures(admin), []);
+});

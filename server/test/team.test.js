@@ -57,6 +57,18 @@ test('an invitation lasts 7 days, and resending it replaces its code', async () 
   await accept(newLink, { code: newLink.searchParams.get('code').toLowerCase() }).expect(200);
 });
 
+test('an invitation that the mail server refuses is listed with the reason', async (t) => {
+  const admin = await server.signUp();
+  const email = anEmail();
+  server.inbox.refuse = ({ to }) => (to === email ? 'No such mailbox' : null);
+  t.after(() => Object.assign(server.inbox, { refuse: null }));
+  await admin.ok.post('/auth/invite', { email });
+  await server.settle();
+
+  const [{ failureReason }] = (await admin.ok.get('/invitations')).invitations;
+  assert.equal(failureReason, 'The mail server said: 550 No such mailbox');
+});
+
 test('an invitation ends when it is revoked, or when its sender stops being an admin', async () => {
   const admin = await server.signUp();
   const leaver = await server.addInspector(admin, { role: 'admin' });

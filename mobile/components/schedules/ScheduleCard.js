@@ -12,7 +12,7 @@ import { Row } from '../ui/Row.js';
 import { ValueRow } from '../ui/ValueRow.js';
 
 export function ScheduleCard({ schedule, scopeOptions, onEdit }) {
-  const { name, cadence, recipients, filterJson, nextRunAt } = schedule;
+  const { name, cadence, recipients, filterJson, nextRunAt, failures } = schedule;
   const describeMoment = useDescribeMoment();
   const sending = useSendSchedule();
   const send = () =>
@@ -26,6 +26,9 @@ export function ScheduleCard({ schedule, scopeOptions, onEdit }) {
       <ValueRow label="To" value={recipients.join('\n') || 'Nobody'} />
       {describeScope(filterJson, scopeOptions).map(({ label, value }) => (
         <ValueRow key={label} label={label} value={value} />
+      ))}
+      {failures.map(({ email, reason }) => (
+        <Notice key={email} tone="danger" title={`Not sent to ${email}`} message={reason} />
       ))}
       {sending.error && <Notice tone="danger" title="Not sent" message={sending.error.message} />}
       <Row gap="md">

@@ -7,13 +7,14 @@ import { showErrorToast, showToast } from '../../services/toast.js';
 import { Badge } from '../ui/Badge.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
+import { Notice } from '../ui/Notice.js';
 import { Row } from '../ui/Row.js';
 import { Stack } from '../ui/Stack.js';
 import { Text } from '../ui/Text.js';
 import { describeAccess } from './describeAccess.js';
 
 export function InvitationCard({ invitation }) {
-  const { email, expiresAt } = invitation;
+  const { email, expiresAt, failureReason } = invitation;
   const { groups } = useAccount();
   const describeMoment = useDescribeMoment();
   const hasExpired = useFromClock((now) => now >= new Date(expiresAt));
@@ -48,6 +49,7 @@ export function InvitationCard({ invitation }) {
           )}
         </Row>
       </Stack>
+      {failureReason && <Notice tone="danger" title="Not sent" message={failureReason} />}
       <Row>
         <Button
           grow

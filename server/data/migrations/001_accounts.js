@@ -47,6 +47,7 @@ export async function up(db) {
     table.enu('role', ['admin', 'inspector']).notNullable();
     table.specificType('group_ids', 'uuid[]').notNullable();
     table.text('code_hash').index();
+    table.text('failure_reason');
     table.timestamp('expires_at').notNullable();
     table.unique(['company_id', 'email']);
   });

@@ -6,6 +6,8 @@ export async function up(db) {
     table.text('cadence').notNullable();
     table.jsonb('filter_json').notNullable();
     table.specificType('recipients', 'text[]').notNullable();
+    // By recipient address: why the last mail to it failed.
+    table.jsonb('failure_reasons').notNullable().defaultTo('{}');
     // A date and not a moment, so that it follows a change of the company's time zone.
     table.date('next_run_date').notNullable().index();
   });
