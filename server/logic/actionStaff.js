@@ -1,8 +1,9 @@
 import { canSeeGroup } from '@toeboard/core/inspections/access.js';
 import { compact, uniq } from 'es-toolkit';
 
-export const activeAdmins = (people) =>
-  people.filter(({ role, active }) => active && role === 'admin');
+export const isActiveAdmin = ({ role, active }) => active && role === 'admin';
+
+export const activeAdmins = (people) => people.filter(isActiveAdmin);
 
 /**
  * The users who look after an action: its assignee, then its inspector. Once neither can see it,

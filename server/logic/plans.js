@@ -7,6 +7,7 @@ import { claimEndingTrials, findCompany, updateCompany } from '../data/companies
 import { listUsage } from '../data/usage.js';
 import { listUsers } from '../data/users.js';
 import { trialEndingMail, upgradeRequestMail } from '../mail/plans.js';
+import { activeAdmins } from './actionStaff.js';
 import { inCompanyWrite } from './companyWrite.js';
 import { queueMail } from './mail.js';
 
@@ -73,9 +74,10 @@ export const warnOfEndingTrials = (services) =>
     const url = `${services.config.publicUrl}/plan`;
     for (const company of await claimEndingTrials(trx, now, daysAfter(now, TRIAL_WARNING_DAYS))) {
       const people = await listUsers(trx, company.id);
-      const mails = people
-        .filter(({ role, active }) => active && role === 'admin')
-        .map(({ email }) => ({ to: email, ...trialEndingMail({ company, url }) }));
+      const mails = activeAdmins(people).map(({ email }) => ({
+        to: email,
+        ...trialEndingMail({ company, url }),
+      }));
       await queueMail(services, trx, mails);
     }
   });

@@ -4,12 +4,11 @@ import { deleteInvitationsFrom } from '../data/invitations.js';
 import { removeRecipient } from '../data/schedules.js';
 import { deleteSessionsOf } from '../data/sessions.js';
 import { insertUser, listUsers, updateUser } from '../data/users.js';
+import { isActiveAdmin } from './actionStaff.js';
 import { inCompanyWrite } from './companyWrite.js';
 import { requireOwnGroups } from './groups.js';
 
 const LAST_ADMIN = 'A company needs at least one admin. Make someone else an admin first';
-
-const isActiveAdmin = (user) => user.active && user.role === 'admin';
 
 const hasSameAccess = (one, other) =>
   one.role === other.role && xor(one.groupIds, other.groupIds).length === 0;

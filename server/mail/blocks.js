@@ -1,5 +1,6 @@
 import { PALETTE } from '@toeboard/core/brand/palette.js';
 import { html } from '@toeboard/core/html.js';
+import { lines } from '@toeboard/core/reports/html/parts.js';
 
 // Mail programs drop style sheets, so each element carries its own style.
 const SPACED = 'margin:0 0 16px;';
@@ -7,9 +8,6 @@ const RULED = `padding:8px 0;border-top:1px solid ${PALETTE.line};vertical-align
 const QUIET = `color:${PALETTE.muted};font-size:14px;`;
 const BUTTON = `display:inline-block;padding:13px 24px;border-radius:8px;background:${PALETTE.primary};color:${PALETTE.card};font-weight:700;text-decoration:none;`;
 const CODE = `padding:14px;border-radius:8px;background:${PALETTE.page};font:700 26px Menlo,Consolas,monospace;letter-spacing:3px;text-align:center;`;
-
-const withLineBreaks = (text) =>
-  text.split('\n').map((line, index) => [index > 0 && html`<br />`, line]);
 
 const table = (rows) =>
   html`<table role="presentation" width="100%" style="${SPACED}border-collapse:collapse">
@@ -23,7 +21,7 @@ const table = (rows) =>
 
 /** Each kind of block, as HTML and as plain text. */
 const KINDS = {
-  paragraph: (text) => ({ text, html: html`<p style="${SPACED}">${withLineBreaks(text)}</p>` }),
+  paragraph: (text) => ({ text, html: html`<p style="${SPACED}">${lines(text)}</p>` }),
 
   note: (text) => ({ text, html: html`<p style="${SPACED + QUIET}">${text}</p>` }),
 

@@ -4,11 +4,11 @@ import { calendarDaysBetween, dateIn } from '@toeboard/core/dates.js';
 import { severityOf } from '@toeboard/core/inspections/severity.js';
 import { streamCsv } from './csv.js';
 
-const COLUMNS = {
+const createColumns = ({ today, timeZone }) => ({
   Action: (action) => action.title,
   Status: (action) => statusBadgeOf(action).label,
   'Due date': (action) => action.dueDate,
-  'Days overdue': (action, { today }) =>
+  'Days overdue': (action) =>
     isOverdue(action, today) ? calendarDaysBetween(action.dueDate, today) : null,
   Severity: (action) => severityOf(action.severity).label,
   Site: (action) => action.siteName,
@@ -20,13 +20,10 @@ const COLUMNS = {
   'Checklist item': (action) => action.question,
   Standard: (action) => action.standardCode,
   Inspector: (action) => action.inspectorName,
-  'Closed on': ({ closedAt }, { timeZone }) => closedAt && dateIn(closedAt, timeZone),
+  'Closed on': ({ closedAt }) => closedAt && dateIn(closedAt, timeZone),
   'Closed by': (action) => action.closedByName,
   'Close note': (action) => action.closeNote,
-};
+});
 
 /** @param {AsyncIterable<object>} actions As `GET /actions` gives them. */
-export const actionsCsv = (actions, calendar) =>
-  streamCsv(Object.keys(COLUMNS), actions, (action) =>
-    Object.values(COLUMNS).map((cellOf) => cellOf(action, calendar)),
-  );
+export const actionsCsv = (actions, calendar) => streamCsv(createColumns(calendar), actions);

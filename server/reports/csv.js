@@ -23,11 +23,12 @@ export const unescapeCell = (cell) =>
  */
 export const writeCsv = (headings, rows) => Papa.BYTE_ORDER_MARK + lines([headings, ...rows]);
 
-async function* chunksOf(headings, records, toRow) {
-  yield writeCsv(headings, []);
+async function* generateChunks(columns, records) {
+  yield writeCsv(Object.keys(columns), []);
+  const cellGetters = Object.values(columns);
   const rows = [];
   for await (const record of records) {
-    rows.push(toRow(record));
+    rows.push(cellGetters.map((getCell) => getCell(record)));
     if (rows.length === ROWS_PER_CHUNK) yield lines(rows.splice(0));
   }
   if (rows.length > 0) yield lines(rows);
@@ -36,9 +37,8 @@ async function* chunksOf(headings, records, toRow) {
 /**
  * The same file as a stream, which reads `records` no faster than it is itself read.
  * @template T
- * @param {string[]} headings
- * @param {Iterable<T> | AsyncIterable<T>} records Such as a Knex query's stream.
- * @param {(record: T) => (string | number | null)[]} toRow
+ * @param {Record<string, (record: T) => string | number | null>} columns By heading, in order.
+ * @param {Iterable<T> | AsyncIterable<T>} records
  */
-export const streamCsv = (headings, records, toRow) =>
-  Readable.from(chunksOf(headings, records, toRow), { objectMode: false });
+export const streamCsv = (columns, records) =>
+  Readable.from(generateChunks(columns, records), { objectMode: false });

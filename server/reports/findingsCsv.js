@@ -20,8 +20,6 @@ const COLUMNS = {
   'Contributing factors': ({ finding }) => finding.observation?.factors,
   Recommendation: ({ finding }) => finding.observation?.recommendation,
 };
-const CELLS = Object.values(COLUMNS);
 
 /** @param {AsyncIterable<{ finding: object, inspection: object }>} findings */
-export const findingsCsv = (findings) =>
-  streamCsv(Object.keys(COLUMNS), findings, (entry) => CELLS.map((cellOf) => cellOf(entry)));
+export const findingsCsv = (findings) => streamCsv(COLUMNS, findings);

@@ -43,6 +43,5 @@ export function createMediaStore(root) {
     pathOf,
     write,
     read: (name) => fs.readFile(pathOf(name)),
-    remove: (name) => fs.rm(pathOf(name), { force: true }),
   };
 }

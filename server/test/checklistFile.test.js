@@ -142,6 +142,7 @@ test('no exported text runs as a formula, and numbers stay numbers', () => {
 test('a streamed export is the same file', async () => {
   const numbers = Array.from({ length: 1201 }, (_, index) => index);
   const toRow = (number) => [number, `=${number}`];
-  const streamed = await text(streamCsv(['A', 'B'], numbers, toRow).setEncoding('utf8'));
+  const columns = { A: (number) => number, B: (number) => `=${number}` };
+  const streamed = await text(streamCsv(columns, numbers).setEncoding('utf8'));
   assert.equal(streamed, writeCsv(['A', 'B'], numbers.map(toRow)));
 });
