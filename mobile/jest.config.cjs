@@ -7,6 +7,7 @@ const UNCOMPILED = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
+  '@formatjs',
   '@noble',
   'uuid',
 ];

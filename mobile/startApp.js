@@ -1,3 +1,4 @@
+import './services/intlPolyfills';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync as keepSplashScreen } from 'expo-splash-screen';
 import { App } from './App.js';

@@ -1,0 +1,1 @@
+// Browsers implement Intl in full.
