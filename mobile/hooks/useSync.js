@@ -23,7 +23,12 @@ export function useSync() {
     watch: ['lastSyncedAt'],
     read: (sql) => readValue(sql, 'lastSyncedAt'),
   });
-  return { ...counts, isSyncing, error, lastSyncedAt, syncNow: sync.now };
+  const { data: hasChecklists = false } = useLocalQuery({
+    key: ['hasChecklists'],
+    watch: ['checklists'],
+    read: async (sql) => Boolean(await readValue(sql, 'checklists')),
+  });
+  return { ...counts, isSyncing, error, lastSyncedAt, hasChecklists, syncNow: sync.now };
 }
 
 /** Whether waiting work is stuck for now, and not just about to go. */

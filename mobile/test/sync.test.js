@@ -118,3 +118,16 @@ test('a photo that has used its retries shows the Retry badge, which uploads it'
   await waitFor(() => expect(photoOnServer().remoteKey).not.toBeNull());
   await waitFor(() => expect(screen.queryByLabelText(/upload/i)).toBeNull());
 });
+
+test('a new device reports that it is getting work until its checklists are downloaded', async () => {
+  const { server } = aStartedInspection();
+  let finishDownload;
+  const download = new Promise((resolve) => (finishDownload = resolve));
+  server.routes['GET /checklists/{id}'] = () => download;
+  await openApp({ server, path: 'sync' });
+  await expectText(/^Last backup/);
+  await expectText('Getting your work');
+
+  finishDownload(server.checklists[0]);
+  await expectText('Everything is backed up');
+});

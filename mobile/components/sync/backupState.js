@@ -6,7 +6,7 @@ import { counted } from '@toeboard/core/words.js';
  * @returns {{ icon: string, tone: string, title: string }}
  */
 export function backupStateOf(sync, isOnline) {
-  const { failedCount, conflictCount, waitingCount, lastSyncedAt, error } = sync;
+  const { failedCount, conflictCount, waitingCount, lastSyncedAt, hasChecklists, error } = sync;
   const state = (icon, tone, title) => ({ icon: `${icon}-outline`, tone, title });
 
   if (failedCount > 0) {
@@ -20,6 +20,8 @@ export function backupStateOf(sync, isOnline) {
   if (waitingCount > 0) {
     return state('cloud-upload', 'primary', `Backing up ${counted(waitingCount, 'change')}`);
   }
-  if (!lastSyncedAt) return state('cloud-download', 'primary', 'Getting your work');
+  // No inspection opens offline until its checklist has been downloaded.
+  if (!lastSyncedAt || !hasChecklists)
+    return state('cloud-download', 'primary', 'Getting your work');
   return state('cloud-done', 'success', 'Everything is backed up');
 }
