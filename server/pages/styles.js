@@ -37,7 +37,7 @@ progress::-webkit-progress-bar { background: none; }
 progress::-webkit-progress-value { background: var(--success); }
 progress::-moz-progress-bar { background: var(--success); }
 
-.citation a, .latest a, .history a, .notice a { display: inline-block; margin-block: -11px; padding-block: 11px; font-weight: 600; }
+.citation a, .latest a, .history a, .notice a { display: inline-block; margin-block: -12px; padding-block: 12px; font-weight: 600; }
 .photos { display: grid; grid-template-columns: repeat(auto-fit, minmax(40%, 1fr)); gap: 8px; }
 .photos figcaption { margin-bottom: 4px; font-size: 0.875rem; font-weight: 600; }
 /* A frame holds each photo's place, so that nothing moves as they load. */
@@ -47,13 +47,15 @@ progress::-moz-progress-bar { background: var(--success); }
 .frame svg { position: absolute; top: 0; left: 0; }
 
 summary { cursor: pointer; }
-.history summary { padding: 11px 0; color: var(--primary); }
+.history summary { display: flex; align-items: center; gap: 10px; padding: 11px 0; color: var(--primary); }
+.history summary::after { content: ''; width: 7px; height: 7px; border: solid; border-width: 0 2px 2px 0; transform: translateY(-2px) rotate(45deg); }
+.history[open] summary::after { transform: translateY(2px) rotate(225deg); }
 .history { margin-block: -8px; }
 .history ol { margin-bottom: 8px; padding: 0; list-style: none; }
 .history li { padding: 4px 0 4px 12px; border-left: 3px solid var(--line); }
 
 .button { display: block; width: 100%; min-height: 52px; padding: 13px 16px; border: 1px solid var(--fieldBorder); border-radius: 8px; background: var(--card); color: var(--primary); font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }
-.button::-webkit-details-marker { display: none; }
+summary::-webkit-details-marker { display: none; }
 .button:active { opacity: 0.7; }
 .button.main { border-color: var(--primary); background: var(--primary); color: var(--card); }
 .reply[open] > .button { padding-inline: 0; border: 0; border-top: 1px solid var(--line); border-radius: 0; background: none; color: var(--text); font-size: 1.0625rem; text-align: left; }
