@@ -31,8 +31,9 @@ export function ChoiceSheet({
     onClose();
   }
 
+  // `fullHeight` keeps the search field from moving as the number of matches changes.
   return (
-    <Sheet {...sheet} onClose={close}>
+    <Sheet {...sheet} fullHeight={searchable} onClose={close}>
       {searchable && <SearchField label="Search" value={search} onChangeText={setSearch} />}
       {children}
       <SheetRows role="radiogroup" aria-label={sheet.title}>

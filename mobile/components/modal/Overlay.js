@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { noop } from 'es-toolkit';
+import { createContext, use, useEffect, useState } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -9,15 +10,25 @@ import { themedStyles } from '../../styles/theme.js';
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 const RISE = { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== 'web' };
 
+/** Lets a nested overlay tell its parent that it covers it. */
+const SetCoveredContext = createContext(noop);
+
 /**
  * A panel over the dimmed screen, at its foot or `centered`. It closes without an animation,
  * because iOS cannot present a dialog or a picker while another modal is still leaving.
  */
-export function Overlay({ label, centered, isPaywall, onClose, children }) {
+export function Overlay({ label, centered, fullHeight, isPaywall, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(SPACE.xl));
   const isPaywallUp = useStore(paywall, Boolean);
+  const [isCovered, setIsCovered] = useState(false);
+  const setParentCovered = use(SetCoveredContext);
+
+  useEffect(() => {
+    setParentCovered(true);
+    return () => setParentCovered(false);
+  }, [setParentCovered]);
 
   useEffect(() => {
     const rise = Animated.timing(translateY, RISE);
@@ -35,6 +46,8 @@ export function Overlay({ label, centered, isPaywall, onClose, children }) {
       navigationBarTranslucent
       supportedOrientations={ORIENTATIONS}
       aria-label={label}
+      // iOS and Android already hide a covered modal from screen readers.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onClose}
     >
       <View
@@ -51,10 +64,11 @@ export function Overlay({ label, centered, isPaywall, onClose, children }) {
           style={[
             styles.panel,
             centered ? styles.dialog : { paddingBottom: insets.bottom },
+            fullHeight && styles.fullHeight,
             { transform: [{ translateY }] },
           ]}
         >
-          {children}
+          <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -73,5 +87,6 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.card,
   },
+  fullHeight: { flexGrow: 1, maxHeight: 820 },
   dialog: { width: '90%', maxWidth: 480, marginBottom: SPACE.xl, borderRadius: RADIUS.sheet },
 }));
