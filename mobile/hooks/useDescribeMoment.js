@@ -1,4 +1,5 @@
 import { dateIn, formatDate, formatTime } from '@toeboard/core/dates.js';
+import { preventLineBreaks } from '../utils/lineBreaks.js';
 import { useFromClock } from './useClock.js';
 
 /**
@@ -9,6 +10,7 @@ export function useDescribeMoment(beforeDate = '') {
   const today = useFromClock(dateIn);
   return (moment) => {
     const date = dateIn(moment);
-    return `${date === today ? 'today' : beforeDate + formatDate(date, today)} at ${formatTime(moment)}`;
+    const time = preventLineBreaks(formatTime(moment));
+    return `${date === today ? 'today' : beforeDate + formatDate(date, today)} at ${time}`;
   };
 }

@@ -13,6 +13,7 @@ import { SCREENS } from './screens.js';
 import { TABS } from './tabs.js';
 import { usePermitted } from './usePermitted.js';
 
+export const SIDE_BAR_WIDTH = 192;
 const AREAS_UNDER_MORE = ['profile', 'plan', 'sync', 'support'];
 
 /** Before any tab has been opened, as after a reload: the one that a screen belongs to. */
@@ -57,5 +58,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   brand: { minHeight: TARGET.button, paddingHorizontal: SPACE.sm },
-  tabs: { width: 176, gap: SPACE.xs },
+  tabs: { width: SIDE_BAR_WIDTH - 2 * SPACE.sm, gap: SPACE.xs },
 }));

@@ -1,11 +1,15 @@
 import mitt from 'mitt';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { createStore } from 'zustand/vanilla';
 
 const GLANCE_MS = 3500;
 const READ_AND_ACT_MS = 8000;
 
 const messagesByTone = mitt();
+
+/** The space that the side bar (`left`) or the tab bar (`bottom`) takes, which toasts avoid. */
+export const toastInsets = createStore(() => ({ left: 0, bottom: 0 }));
 
 /**
  * @param {string} message

@@ -14,6 +14,7 @@ export const LIGHT_COLORS = {
   ...IN_BOTH_THEMES,
   onTone: PALETTE.card,
   track: '#E2E7ED',
+  selectedSegment: PALETTE.card,
   scrim: 'rgba(15, 22, 32, 0.6)',
   shadow: 'rgba(31, 45, 61, 0.1)',
 };
@@ -23,6 +24,7 @@ export const DARK_COLORS = {
   ...DARK_PALETTE,
   onTone: '#0F1620',
   track: '#2F3D4F',
+  selectedSegment: '#4C5E76',
   scrim: 'rgba(0, 0, 0, 0.7)',
   shadow: 'rgba(0, 0, 0, 0.4)',
 };

@@ -23,6 +23,7 @@ export const useFieldStyles = themedStyles((colors) => {
       outlineColor: colors.primary,
     },
     text: { ...TYPE.body, padding: SPACE.md, color: colors.text },
+    placeholder: { color: colors.muted },
     invalid: { borderColor: colors.danger, outlineColor: colors.danger },
     readOnly: { borderColor: colors.line, backgroundColor: colors.neutralTint },
     afterStartSlot: { paddingLeft: TARGET.min },

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { invalidField } from '@toeboard/core/problems.js';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { invalidField, Problem } from '@toeboard/core/problems.js';
 import { brandingRefusal } from '@toeboard/core/reports/branding.js';
 import { setStringAsync } from 'expo-clipboard';
 import { createMemoryServer } from '../../test/support/memoryServer.js';
@@ -119,4 +119,17 @@ test("a webhook's error shows until a test arrives, and its secret can be copied
   expect(setStringAsync).toHaveBeenCalledWith('whsec_sample');
   await press('Send a test');
   await expectText('Connected');
+});
+
+test('Team reports that invitations failed to load, and retries', async () => {
+  const server = createMemoryServer();
+  server.routes['GET /invitations'] = () => {
+    throw new Problem('internal');
+  };
+  await openApp({ server, path: 'admin/team' });
+  await expectText('Invitations could not be loaded');
+
+  server.routes['GET /invitations'] = { invitations: [] };
+  await press('Retry');
+  await waitFor(() => expect(screen.queryByText('Invitations could not be loaded')).toBeNull());
 });

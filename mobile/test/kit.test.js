@@ -34,6 +34,7 @@ describe.each([
         ['page', 'card', `${tone}Tint`].map((ground) => [ink, ground]),
       ),
     ]);
+    pairs.push(['text', 'selectedSegment']);
     expect(pairs.filter((pair) => contrast(pair) < 4.5)).toEqual([]);
   });
 });

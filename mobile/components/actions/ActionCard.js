@@ -5,6 +5,7 @@ import { layout } from '../../styles/layout.js';
 import { RADIUS, SPACE } from '../../styles/scales.js';
 import { themedStyles } from '../../styles/theme.js';
 import { ownerNameOf } from '../../utils/actionOwners.js';
+import { joinPhrases } from '../../utils/lineBreaks.js';
 import { FindingBadges } from '../observation/FindingBadges.js';
 import { Thumbnail } from '../photo/Thumbnail.js';
 import { SyncMark } from '../sync/SyncMark.js';
@@ -14,11 +15,10 @@ import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { DueBadge } from './DueBadge.js';
 
-const PHOTO_SIZE = 72;
-
 /**
  * One action in a list.
  * @param {object} props
+ * @param {object} props.action Without a `siteName`, its finding `number` is shown instead.
  * @param {boolean} [props.isTicked] Given only while several are being selected.
  * @param {boolean} [props.isShown] It is the one open in the second pane.
  */
@@ -26,6 +26,7 @@ export const ActionCard = memo(function ActionCard({
   action,
   people,
   calendar,
+  photoSize,
   isTicked,
   isShown,
   onPress,
@@ -44,9 +45,9 @@ export const ActionCard = memo(function ActionCard({
       style={[styles.card, (isTicked || isShown) && styles.chosen]}
     >
       {action.photoSha256 ? (
-        <Thumbnail photo={{ sha256: action.photoSha256 }} size={PHOTO_SIZE} />
+        <Thumbnail photo={{ sha256: action.photoSha256 }} size={photoSize} />
       ) : (
-        <View style={styles.noPhoto}>
+        <View style={[styles.noPhoto, { width: photoSize, height: photoSize }]}>
           <Icon name="construct-outline" size={26} />
         </View>
       )}
@@ -54,8 +55,11 @@ export const ActionCard = memo(function ActionCard({
         <Text variant="strong" numberOfLines={2}>
           {action.title}
         </Text>
-        <Text variant="detail" color="muted" numberOfLines={1} style={styles.place}>
-          {`${action.siteName} · ${ownerNameOf(action, people)}`}
+        <Text variant="detail" color="muted" numberOfLines={2} style={styles.subtitle}>
+          {joinPhrases([
+            action.siteName ?? `Finding ${action.number}`,
+            ownerNameOf(action, people),
+          ])}
         </Text>
         <FindingBadges severity={action.severity}>
           <DueBadge action={action} calendar={calendar} />
@@ -64,11 +68,13 @@ export const ActionCard = memo(function ActionCard({
         </FindingBadges>
       </View>
       {isCheckbox && (
-        <Icon
-          name={isTicked ? 'checkmark-circle' : 'ellipse-outline'}
-          color={isTicked ? 'primary' : 'muted'}
-          size={26}
-        />
+        <View style={styles.checkbox}>
+          <Icon
+            name={isTicked ? 'checkmark-circle' : 'ellipse-outline'}
+            color={isTicked ? 'primary' : 'muted'}
+            size={28}
+          />
+        </View>
       )}
     </Card>
   );
@@ -79,7 +85,7 @@ const OUTLINE = 2;
 const useStyles = themedStyles((colors) => ({
   card: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: SPACE.md,
     padding: SPACE.md,
     borderWidth: OUTLINE,
@@ -89,10 +95,16 @@ const useStyles = themedStyles((colors) => ({
   noPhoto: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: PHOTO_SIZE,
-    height: PHOTO_SIZE,
     borderRadius: RADIUS.control,
     backgroundColor: colors.page,
   },
-  place: { marginBottom: SPACE.xs },
+  subtitle: { marginBottom: SPACE.xs },
+  // Out of the layout flow, so that starting a selection does not reflow the list.
+  checkbox: {
+    position: 'absolute',
+    top: SPACE.xs,
+    left: SPACE.xs,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.card,
+  },
 }));

@@ -3,6 +3,7 @@ import { isClosed, statusBadgeOf } from '@toeboard/core/actions/status.js';
 import { severityOf } from '@toeboard/core/inspections/severity.js';
 import { compact } from 'es-toolkit';
 import { useCalendar } from '../../hooks/useCalendar.js';
+import { joinPhrases } from '../../utils/lineBreaks.js';
 import { SyncMark } from '../sync/SyncMark.js';
 import { Badge } from '../ui/Badge.js';
 import { ExternalLink } from '../ui/ExternalLink.js';
@@ -16,7 +17,7 @@ import { FixLinks } from './FixLinks.js';
 import { FoundAndFixed } from './FoundAndFixed.js';
 
 export const placeOfAction = ({ action, content }) =>
-  `${content.inspection.siteName} · Finding ${action.number}`;
+  joinPhrases([content.inspection.siteName, `Finding ${action.number}`]);
 
 /** An action's whole story: the body of its screen, and of the second pane. */
 export function ActionDetail({ action, content }) {

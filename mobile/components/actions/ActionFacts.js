@@ -75,5 +75,5 @@ export function ActionFacts({ action, inspection, calendar }) {
 const styles = StyleSheet.create({
   // Rows that can be pressed bring their own height.
   targets: { gap: 0, paddingVertical: SPACE.xs },
-  due: { justifyContent: 'flex-end', rowGap: 0 },
+  due: { rowGap: 0 },
 });

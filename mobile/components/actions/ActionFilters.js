@@ -68,7 +68,7 @@ export function ActionFilters({ filters, list: { all, counts } }) {
           />
         </View>
         <View style={isWide && layout.fill}>
-          <ChipRow wrap={isWide} aria-label="Filters">
+          <ChipRow aria-label="Filters">
             {viewChip('overdue', 'Overdue')}
             {(counts.readyToVerify > 0 || view.readyToVerify) &&
               viewChip('readyToVerify', 'Ready to verify')}

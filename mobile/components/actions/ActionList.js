@@ -5,9 +5,12 @@ import { useCallback, useMemo } from 'react';
 import { ROUTES } from '../../constants/routes.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useCalendar } from '../../hooks/useCalendar.js';
+import { useIsNarrow } from '../../styles/layout.js';
 import { List } from '../ui/List.js';
 import { SectionTitle } from '../ui/SectionTitle.js';
 import { ActionCard } from './ActionCard.js';
+
+const PHOTO_SIZE = { narrow: 48, regular: 72 };
 
 const kindOf = (row) => (row.bucket ? 'heading' : 'action');
 
@@ -33,6 +36,7 @@ export function ActionList({ actions, shownId, onOpen, selection, ...list }) {
   const navigation = useNavigation();
   const { people } = useAccount();
   const calendar = useCalendar();
+  const photoSize = useIsNarrow() ? PHOTO_SIZE.narrow : PHOTO_SIZE.regular;
   const rows = useMemo(() => withHeadings(actions, calendar.today), [actions, calendar]);
   const { ids: ticked, toggle } = selection ?? {};
 
@@ -56,9 +60,17 @@ export function ActionList({ actions, shownId, onOpen, selection, ...list }) {
               onPress: open,
               onLongPress: canTick ? toggle : undefined,
             };
-      return <ActionCard action={item} people={people} calendar={calendar} {...behavior} />;
+      return (
+        <ActionCard
+          action={item}
+          people={people}
+          calendar={calendar}
+          photoSize={photoSize}
+          {...behavior}
+        />
+      );
     },
-    [people, calendar, ticked, toggle, shownId, open],
+    [people, calendar, photoSize, ticked, toggle, shownId, open],
   );
 
   return <List {...list} data={rows} getItemType={kindOf} renderItem={renderItem} />;

@@ -47,14 +47,14 @@ function DetailPane({ actionId, onGone }) {
 }
 
 /** The list alone on a phone; on a wide screen, with the chosen action beside it. */
-export function ActionPanes({ shownId, onGone, children }) {
+export function ActionPanes({ isEmpty, shownId, onGone, children }) {
   const styles = useStyles();
-  const isWide = useIsWide();
+  const hasDetailPane = useIsWide() && (Boolean(shownId) || !isEmpty);
 
   return (
     <View style={styles.panes}>
-      <View style={isWide ? styles.list : layout.fill}>{children}</View>
-      {isWide && (
+      <View style={hasDetailPane ? styles.list : layout.fill}>{children}</View>
+      {hasDetailPane && (
         <View role="region" aria-label="Action detail" style={layout.fill}>
           {shownId ? (
             <DetailPane key={shownId} actionId={shownId} onGone={onGone} />

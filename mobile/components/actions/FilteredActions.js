@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { usePullToSync } from '../../hooks/usePullToSync.js';
 import { LoadingState } from '../ui/LoadingState.js';
-import { Notice } from '../ui/Notice.js';
 import { QueryState } from '../ui/QueryState.js';
+import { RetryNotice } from '../ui/RetryNotice.js';
 import { ActionList } from './ActionList.js';
 import { NoActions } from './NoActions.js';
 
@@ -10,11 +10,11 @@ function ListEnd({ list: { data, all, older }, filters }) {
   if (older.isLoading) return <LoadingState label="Looking for older actions…" />;
   if (older.error) {
     return (
-      <Notice
+      <RetryNotice
         tone="neutral"
         title="Older closed actions could not be loaded"
-        message={older.error.message}
-        action={{ title: 'Try again', onPress: older.loadMore }}
+        error={older.error}
+        onRetry={older.loadMore}
       />
     );
   }

@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { dueBadgeOf } from '@toeboard/core/actions/dueDates.js';
-import { isClosed, needsFixing, statusBadgeOf } from '@toeboard/core/actions/status.js';
+import {
+  isClosed,
+  isReadyToVerify,
+  needsFixing,
+  statusBadgeOf,
+} from '@toeboard/core/actions/status.js';
 import { identity, lowerFirst } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { ROUTES } from '../../constants/routes.js';
@@ -19,15 +24,18 @@ import { PartyChips } from './PartyChips.js';
 function ActionRow({ action }) {
   const navigation = useNavigation();
   const { people } = useAccount();
-  const due = dueBadgeOf(action, useCalendar()).label;
+  const calendar = useCalendar();
+  const { label } = isReadyToVerify(action) ? statusBadgeOf(action) : dueBadgeOf(action, calendar);
   return (
     <ListRow
       icon="construct-outline"
       title="Corrective action"
       subtitle={
-        isClosed(action) ? action.closeNote : `${ownerNameOf(action, people)} · ${lowerFirst(due)}`
+        isClosed(action)
+          ? action.closeNote
+          : `${ownerNameOf(action, people)} · ${lowerFirst(label)}`
       }
-      right={!needsFixing(action) && <Badge {...statusBadgeOf(action)} />}
+      right={isClosed(action) && <Badge {...statusBadgeOf(action)} />}
       onPress={() => navigation.navigate(ROUTES.action, { actionId: action.id })}
     />
   );

@@ -3,6 +3,7 @@ import { useFixLinks } from '../../hooks/useFixLinks.js';
 import { useOnline } from '../../hooks/useOnline.js';
 import { Card } from '../ui/Card.js';
 import { Notice } from '../ui/Notice.js';
+import { RetryNotice } from '../ui/RetryNotice.js';
 import { Text } from '../ui/Text.js';
 import { FixLinkRow } from './FixLinkRow.js';
 
@@ -35,12 +36,8 @@ export function FixLinks({ content, actionId }) {
           message="Connect to send or revoke a link."
         />
       )}
-      {isOnline && error && (
-        <Notice
-          title="The links could not be loaded"
-          message={error.message}
-          action={{ title: 'Try again', onPress: () => refetch() }}
-        />
+      {isOnline && (
+        <RetryNotice title="The links could not be loaded" error={error} onRetry={refetch} />
       )}
     </Card>
   );

@@ -4,6 +4,7 @@ import { formatCount } from '@toeboard/core/words.js';
 import { THIS_MONTH } from '../../constants/inspectionFilters.js';
 import { ROUTES } from '../../constants/routes.js';
 import { useDashboard } from '../../hooks/useAnalytics.js';
+import { joinPhrases } from '../../utils/lineBreaks.js';
 import { Row } from '../ui/Row.js';
 import { SectionTitle } from '../ui/SectionTitle.js';
 import { StatTile } from '../ui/StatTile.js';
@@ -16,7 +17,7 @@ export function Dashboard() {
   const { data } = query;
   const countOf = (name) => (data ? formatCount(data[name]) : '—');
   const opens = (tab, params) => () => navigation.navigate(tab, params);
-  const criticals = data?.criticalCount > 0 ? ` · ${countOf('criticalCount')} critical` : '';
+  const criticals = data?.criticalCount > 0 && `${countOf('criticalCount')} critical`;
 
   return (
     <>
@@ -29,7 +30,7 @@ export function Dashboard() {
           onPress={opens(ROUTES.home, { status: THIS_MONTH })}
         />
         <StatTile
-          label={`Avg. score${criticals}`}
+          label={joinPhrases(['Avg. score', criticals])}
           value={formatScore(data?.averageScore ?? null)}
           onPress={opens(ROUTES.analytics, { range: 'this-month' })}
         />

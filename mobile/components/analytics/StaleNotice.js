@@ -1,13 +1,7 @@
-import { Notice } from '../ui/Notice.js';
+import { RetryNotice } from '../ui/RetryNotice.js';
 
-/** Says so when the last try to fetch a query's figures failed. */
-export function StaleNotice({ query: { error, refetch } }) {
-  if (!error) return null;
-  return (
-    <Notice
-      title="These figures are not up to date"
-      message={error.message}
-      action={{ title: 'Retry', onPress: () => refetch() }}
-    />
-  );
+/** Shown when the latest fetch of a query's figures failed. */
+export function StaleNotice({ query: { data, error, refetch } }) {
+  const title = data ? 'These figures are not up to date' : 'The figures could not be loaded';
+  return <RetryNotice title={title} error={error} onRetry={refetch} />;
 }

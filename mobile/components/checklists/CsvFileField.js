@@ -20,7 +20,8 @@ export function CsvFileField({ control, name, onPick }) {
         <FieldButton
           ref={ref}
           label={LABEL}
-          text={value?.name ?? 'Choose a file'}
+          text={value?.name}
+          placeholder="Choose a file"
           icon="document-attach-outline"
           invalid={invalid}
           onPress={() => pick(onChange).catch(showErrorToast)}

@@ -22,7 +22,8 @@ export function ChoiceField({
           <FieldButton
             ref={ref}
             label={label}
-            text={options.find((option) => option.value === value)?.label ?? prompt}
+            text={options.find((option) => option.value === value)?.label}
+            placeholder={prompt}
             invalid={invalid}
             onPress={sheet.open}
           />

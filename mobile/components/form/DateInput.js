@@ -37,7 +37,8 @@ export function DateInput({ label, value, onChange, min, max, clearable, invalid
       <View style={layout.fill}>
         <FieldButton
           label={label}
-          text={value ? formatLongDate(value) : 'Choose a date'}
+          text={value ? formatLongDate(value) : null}
+          placeholder="Choose a date"
           icon="calendar-outline"
           invalid={invalid}
           onPress={open}

@@ -3,16 +3,25 @@ import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 import { FieldIcon } from './FieldIcon.js';
 
-/** Looks like a field, shows its value as `text`, and opens something that chooses it. */
-export function FieldButton({ label, text, icon = 'chevron-down', invalid, ...props }) {
+/** Looks like a field, shows `text` or else `placeholder`, and opens a chooser. */
+export function FieldButton({
+  label,
+  text,
+  placeholder,
+  icon = 'chevron-down',
+  invalid,
+  ...props
+}) {
   const field = useFieldStyles();
   return (
     <Touchable
-      aria-label={`${label}: ${text}`}
+      aria-label={`${label}: ${text ?? placeholder}`}
       {...props}
       style={[field.box, invalid && field.invalid]}
     >
-      <Text style={[field.text, field.beforeEndSlot]}>{text}</Text>
+      <Text style={[field.text, field.beforeEndSlot, !text && field.placeholder]}>
+        {text ?? placeholder}
+      </Text>
       <FieldIcon name={icon} />
     </Touchable>
   );

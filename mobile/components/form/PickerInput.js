@@ -37,6 +37,7 @@ function BrowserSelect({ invalid, ...props }) {
           field.text,
           field.beforeEndSlot,
           styles.select,
+          props.chosen.value === null && field.placeholder,
           invalid && field.invalid,
         ]}
       />
@@ -56,7 +57,7 @@ function AndroidSpinner({ invalid, ...props }) {
         accessibilityLabel={props.label}
         prompt={props.label}
         dropdownIconColor={colors.muted}
-        style={styles.ink}
+        style={props.chosen.value === null ? field.placeholder : styles.ink}
       />
     </View>
   );
@@ -67,7 +68,13 @@ function IosWheel({ invalid, ...props }) {
   const { visible, open, close } = useDisclosure();
   return (
     <>
-      <FieldButton label={props.label} text={props.chosen.label} invalid={invalid} onPress={open} />
+      <FieldButton
+        label={props.label}
+        text={props.chosen.value === null ? null : props.chosen.label}
+        placeholder={props.chosen.label}
+        invalid={invalid}
+        onPress={open}
+      />
       <Sheet
         visible={visible}
         title={props.label}

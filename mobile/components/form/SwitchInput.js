@@ -1,4 +1,4 @@
-import { StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { TARGET } from '../../styles/scales.js';
 import { useTheme } from '../../styles/theme.js';
 import { Row } from '../ui/Row.js';
@@ -7,8 +7,17 @@ import { Text } from '../ui/Text.js';
 export function SwitchInput({ label, onChange, ...props }) {
   const colors = useTheme();
   return (
-    <Row spread style={styles.row}>
-      <Text variant="strong">{label}</Text>
+    <Row>
+      {/* The switch alone is a small target, so its label toggles it too. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={props.disabled}
+        onPress={() => onChange(!props.value)}
+        style={styles.label}
+      >
+        <Text variant="strong">{label}</Text>
+      </Pressable>
       <Switch
         {...props}
         aria-label={label}
@@ -21,4 +30,6 @@ export function SwitchInput({ label, onChange, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: TARGET.min } });
+const styles = StyleSheet.create({
+  label: { flex: 1, justifyContent: 'center', minHeight: TARGET.min },
+});

@@ -9,6 +9,7 @@ import { ROUTES } from '../../constants/routes.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useToday } from '../../hooks/useClock.js';
 import { SPACE, TARGET } from '../../styles/scales.js';
+import { joinPhrases } from '../../utils/lineBreaks.js';
 import { SyncMark } from '../sync/SyncMark.js';
 import { Badge } from '../ui/Badge.js';
 import { Card } from '../ui/Card.js';
@@ -27,7 +28,7 @@ function Byline({ inspection: { client, startedAt, inspectorId, inspectorName } 
   const day = RECENT_DAYS[calendarDaysBetween(date, today)] ?? formatDate(date, today);
   return (
     <Text variant="detail" color="muted">
-      {[client, day, inspectorId !== user.id && inspectorName].filter(Boolean).join(' · ')}
+      {joinPhrases([client, day, inspectorId !== user.id && inspectorName])}
     </Text>
   );
 }

@@ -4,7 +4,7 @@ import { usePullToSync } from '../../hooks/usePullToSync.js';
 import { ErrorState } from '../ui/ErrorState.js';
 import { List } from '../ui/List.js';
 import { LoadingState } from '../ui/LoadingState.js';
-import { Notice } from '../ui/Notice.js';
+import { RetryNotice } from '../ui/RetryNotice.js';
 import { InspectionCard } from './InspectionCard.js';
 import { InspectionMenu } from './InspectionMenu.js';
 import { NoInspections } from './NoInspections.js';
@@ -16,14 +16,12 @@ function ListEnd({ list, ...narrowing }) {
   return (
     <>
       {list.data.length === 0 && <NoInspections {...narrowing} />}
-      {list.olderError && (
-        <Notice
-          tone="neutral"
-          title="Older inspections could not be loaded"
-          message={list.olderError.message}
-          action={{ title: 'Try again', onPress: list.loadMore }}
-        />
-      )}
+      <RetryNotice
+        tone="neutral"
+        title="Older inspections could not be loaded"
+        error={list.olderError}
+        onRetry={list.loadMore}
+      />
     </>
   );
 }

@@ -16,15 +16,23 @@ export function UpgradeButtons({ children }) {
   const best = hasTrialLeft
     ? { title: `Start ${TRIAL_DAYS}-day trial`, ...calling(trial) }
     : upgrade;
+  const secondaryButton = hasTrialLeft && <Button grow variant="secondary" {...upgrade} />;
 
   return (
     <>
       {error && <Notice tone="danger" title={error.message} />}
-      <Button {...best} />
-      {(hasTrialLeft || children) && (
+      {children ? (
+        <>
+          <Button {...best} />
+          <Row gap="md">
+            {children}
+            {secondaryButton}
+          </Row>
+        </>
+      ) : (
         <Row gap="md">
-          {children}
-          {hasTrialLeft && <Button grow variant="secondary" {...upgrade} />}
+          {secondaryButton}
+          <Button grow {...best} />
         </Row>
       )}
     </>

@@ -1,8 +1,6 @@
 import { confirm } from '../../services/confirm.js';
 import { canRetrySend } from '../../utils/canRetrySend.js';
-import { Button } from '../ui/Button.js';
 import { Notice } from '../ui/Notice.js';
-import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
 import { describeChoices } from './choices.js';
 
@@ -27,14 +25,10 @@ export function QueuedSend({ send, onRetry, onDiscard }) {
         error?.message ??
         'It is saved on this device, and goes out by itself once the server can be reached.'
       }
+      action={canRetrySend(send) && { title: 'Retry', onPress: () => onRetry(id) }}
+      secondaryAction={{ title: 'Cancel send', onPress: cancel }}
     >
       <Text variant="detail">{`${describeChoices(send)}, to ${recipients.join(', ')}`}</Text>
-      <Row wrap>
-        {canRetrySend(send) && (
-          <Button variant="secondary" title="Retry" onPress={() => onRetry(id)} />
-        )}
-        <Button variant="secondary" title="Cancel send" onPress={cancel} />
-      </Row>
     </Notice>
   );
 }

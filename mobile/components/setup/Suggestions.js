@@ -1,6 +1,8 @@
 import { uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../styles/scales.js';
 import { matchesSearch } from '../../utils/matchesSearch.js';
 import { Chip } from '../ui/Chip.js';
 import { ChipRow } from '../ui/ChipRow.js';
@@ -18,20 +20,24 @@ export function Suggestions({ control, field, sites, label, labelOf, onChoose })
   if (typed === taken || matches.length === 0) return null;
 
   return (
-    <ChipRow wrap aria-label={label}>
-      {uniqBy(matches, labelOf)
-        .slice(0, MOST_SHOWN)
-        .map((site) => (
-          <Chip
-            key={labelOf(site)}
-            icon="time-outline"
-            label={labelOf(site)}
-            onPress={() => {
-              setTaken(site[field]);
-              onChoose(site);
-            }}
-          />
-        ))}
-    </ChipRow>
+    <View style={styles.suggestions}>
+      <ChipRow aria-label={label}>
+        {uniqBy(matches, labelOf)
+          .slice(0, MOST_SHOWN)
+          .map((site) => (
+            <Chip
+              key={labelOf(site)}
+              icon="time-outline"
+              label={labelOf(site)}
+              onPress={() => {
+                setTaken(site[field]);
+                onChoose(site);
+              }}
+            />
+          ))}
+      </ChipRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ suggestions: { marginTop: -SPACE.sm } });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { ROUTES } from '../../constants/routes.js';
 import { useIsBackupHeldUp, useRefusals } from '../../hooks/useSync.js';
 import { Badge } from '../ui/Badge.js';
-import { Button } from '../ui/Button.js';
 import { Notice } from '../ui/Notice.js';
 import { Row } from '../ui/Row.js';
 
@@ -20,12 +19,13 @@ function RefusalNotice({ record }) {
   const navigation = useNavigation();
   const { retry } = useRefusals();
   return (
-    <Notice tone="danger" title="Not backed up" message={record.syncError.message}>
-      <Row gap="lg" wrap>
-        <Button variant="link" title="Retry" onPress={() => retry(record.id)} />
-        <Button variant="link" title="Review" onPress={() => navigation.navigate(ROUTES.sync)} />
-      </Row>
-    </Notice>
+    <Notice
+      tone="danger"
+      title="Not backed up"
+      message={record.syncError.message}
+      action={{ title: 'Retry', onPress: () => retry(record.id) }}
+      secondaryAction={{ title: 'Review', onPress: () => navigation.navigate(ROUTES.sync) }}
+    />
   );
 }
 

@@ -1,5 +1,4 @@
 import { useAccount } from '../../hooks/useAccount.js';
-import { Badge } from '../ui/Badge.js';
 import { Card } from '../ui/Card.js';
 import { ListRow } from '../ui/ListRow.js';
 import { SectionTitle } from '../ui/SectionTitle.js';
@@ -17,9 +16,9 @@ export function MemberList({ title, members, onChoose }) {
             key={member.id}
             icon={member.role === 'admin' ? 'shield-checkmark-outline' : 'person-outline'}
             color={member.active ? undefined : 'muted'}
-            title={member.name}
+            title={member.id === user.id ? `${member.name} (you)` : member.name}
             subtitle={`${member.email}\n${describeAccess(member, groups)}`}
-            right={member.id === user.id && <Badge label="You" tone="primary" />}
+
             onPress={() => onChoose(member)}
           />
         ))}

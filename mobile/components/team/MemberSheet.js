@@ -40,9 +40,10 @@ export function MemberSheet({ member: { id, name, email, role, groupIds, active 
     if (!isSteppingDown || (await confirm(STEP_DOWN))) await change(access, 'updated');
   });
   const reactivate = form.submit((access) => change({ ...access, active: true }, 'reactivated'));
-  const deactivate = form.submit(async () => {
-    if (await confirm(deactivation(name))) await change({ active: false }, 'deactivated');
-  });
+  const submitDeactivation = form.submit(() => change({ active: false }, 'deactivated'));
+  async function deactivate() {
+    if (await confirm(deactivation(name))) await submitDeactivation();
+  }
 
   return (
     <EditSheet

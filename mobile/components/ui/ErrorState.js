@@ -1,4 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { isPlanRefusal } from '@toeboard/core/plans/refusals.js';
+import { ROUTES } from '../../constants/routes.js';
+import { openTab } from '../../utils/openTab.js';
 import { EmptyState } from './EmptyState.js';
 
 function describe({ code, message }) {
@@ -17,6 +20,8 @@ function describe({ code, message }) {
 }
 
 export function ErrorState({ error, onRetry }) {
+  const navigation = useNavigation();
+  const goHome = { title: 'Go to Home', onPress: () => openTab(navigation, ROUTES.home) };
   const retry = onRetry && { title: 'Retry', icon: 'refresh', onPress: onRetry };
-  return <EmptyState {...describe(error)} action={retry} />;
+  return <EmptyState {...describe(error)} action={retry ?? goHome} />;
 }

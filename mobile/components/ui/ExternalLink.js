@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     maxWidth: '100%',
     minHeight: TARGET.min,
+    paddingVertical: SPACE.sm,
     // The target reaches into the gaps around it, so that the text sits close to its question.
     marginVertical: -SPACE.sm,
   },

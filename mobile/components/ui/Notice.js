@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import { TONE_ICONS } from '../../constants/toneIcons.js';
 import { RADIUS, SPACE, TARGET } from '../../styles/scales.js';
@@ -8,9 +9,18 @@ import { Row } from './Row.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
 
-/** A message that stays in view. `action` holds the props of its button. */
-export function Notice({ tone = 'warning', icon, title, message, action, children }) {
+/** A message that stays in view. `action` and `secondaryAction` hold its buttons' props. */
+export function Notice({
+  tone = 'warning',
+  icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+  children,
+}) {
   const colors = useTheme();
+  const actions = compact([action, secondaryAction]);
   return (
     <Row
       top
@@ -26,7 +36,13 @@ export function Notice({ tone = 'warning', icon, title, message, action, childre
         )}
         {Boolean(message) && <Text variant="detail">{message}</Text>}
         {children}
-        {action && <Button variant="secondary" {...action} style={styles.action} />}
+        {actions.length > 0 && (
+          <Row wrap style={styles.actions}>
+            {actions.map((button) => (
+              <Button key={button.title} variant="secondary" {...button} style={styles.button} />
+            ))}
+          </Row>
+        )}
       </Stack>
     </Row>
   );
@@ -34,5 +50,6 @@ export function Notice({ tone = 'warning', icon, title, message, action, childre
 
 const styles = StyleSheet.create({
   notice: { padding: SPACE.md, borderRadius: RADIUS.control },
-  action: { alignSelf: 'flex-start', minHeight: TARGET.min, marginTop: SPACE.xs },
+  actions: { marginTop: SPACE.xs },
+  button: { minHeight: TARGET.min },
 });

@@ -40,5 +40,5 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.neutralTint,
     borderRadius: RADIUS.card,
   },
-  selected: { backgroundColor: colors.card },
+  selected: { backgroundColor: colors.selectedSegment },
 }));

@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useStore } from 'zustand';
 import { TONE_ICONS } from '../../constants/toneIcons.js';
+import { toastInsets } from '../../services/toast.js';
 import { RADIUS, SPACE, TARGET } from '../../styles/scales.js';
 import { themedStyles } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
@@ -9,7 +11,7 @@ import { Row } from './Row.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-const ABOVE_TABS_AND_FOOTER = 140;
+const FOOTER_HEIGHT = TARGET.button + 2 * SPACE.md;
 
 function ToastBar({ message, tone, action, onHide }) {
   const styles = useStyles();
@@ -45,24 +47,35 @@ const KINDS = {
 
 /** Draws what `showToast` asks for. */
 export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
+  const styles = useStyles();
+  const safeArea = useSafeAreaInsets();
+  const { left, bottom } = useStore(toastInsets);
   return (
-    <Toast
-      config={KINDS}
-      type="bar"
-      position="bottom"
-      swipeable={false}
-      bottomOffset={bottom + ABOVE_TABS_AND_FOOTER}
-    />
+    <View style={[styles.host, { left, bottom: safeArea.bottom + bottom + FOOTER_HEIGHT }]}>
+      <Toast
+        config={KINDS}
+        type="bar"
+        position="bottom"
+        swipeable={false}
+        bottomOffset={SPACE.sm}
+      />
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   // Taps go through to the screen, so that a toast never holds up the work.
+  host: {
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    marginHorizontal: SPACE.lg,
+  },
   bar: {
     pointerEvents: 'box-none',
     flexDirection: 'row',
-    width: '92%',
+    width: '100%',
     maxWidth: 480,
     minHeight: TARGET.button,
     borderRadius: RADIUS.card,

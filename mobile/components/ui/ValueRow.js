@@ -5,21 +5,18 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
+/** A label and its value. A value that does not fit beside the label moves below it. */
 export function ValueRow({ label, value, onPress }) {
   const Surface = onPress ? Touchable : View;
   return (
     <Surface onPress={onPress} style={[styles.row, onPress && styles.target]}>
-      <Text variant="detail" color="muted">
-        {label}
-      </Text>
-      <View style={styles.value}>
-        {isValidElement(value) ? (
-          value
-        ) : (
-          <Text variant="strong" style={styles.text}>
-            {value}
-          </Text>
-        )}
+      <View style={styles.content}>
+        <Text variant="detail" color="muted">
+          {label}
+        </Text>
+        <View style={styles.value}>
+          {isValidElement(value) ? value : <Text variant="strong">{value}</Text>}
+        </View>
       </View>
       {onPress && <Icon name="chevron-forward" size={18} />}
     </Surface>
@@ -27,8 +24,15 @@ export function ValueRow({ label, value, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  target: { minHeight: TARGET.min },
-  value: { flex: 1, minWidth: '25%', alignItems: 'flex-end' },
-  text: { maxWidth: '100%', textAlign: 'right' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  target: { minHeight: TARGET.min, paddingVertical: SPACE.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+  },
+  value: { maxWidth: '100%' },
 });

@@ -8,11 +8,12 @@ import { Screen } from '../../components/ui/Screen.js';
 import { useActionFilters } from '../../hooks/useActionFilters.js';
 import { useActionList } from '../../hooks/useActionList.js';
 import { useActionSelection } from '../../hooks/useActionSelection.js';
-import { useIsWide } from '../../styles/layout.js';
+import { useIsNarrow, useIsWide } from '../../styles/layout.js';
 
 /** Takes the filters of `GET /actions` as its params, such as `status` and `overdue`. */
 export function ActionsScreen({ route, navigation }) {
   const isWide = useIsWide();
+  const title = useIsNarrow() ? 'Actions' : 'Corrective actions';
   const filters = useActionFilters();
   const list = useActionList(filters.view, filters.narrowing);
   const selection = useActionSelection(list.data);
@@ -25,13 +26,13 @@ export function ActionsScreen({ route, navigation }) {
   return (
     <Screen
       large
-      wide
+      wide={isWide}
       scroll={false}
-      title={selection.ids ? `${selection.actions.length} selected` : 'Corrective actions'}
+      title={selection.ids ? `${selection.actions.length} selected` : title}
       right={<ListTools filters={filters} selection={selection} />}
       below={<ActionFilters filters={filters} list={list} />}
     >
-      <ActionPanes shownId={shownId} onGone={showBeside}>
+      <ActionPanes isEmpty={list.data?.length === 0} shownId={shownId} onGone={showBeside}>
         <FilteredActions
           list={list}
           filters={filters}

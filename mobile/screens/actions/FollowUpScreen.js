@@ -18,11 +18,7 @@ import { layout } from '../../styles/layout.js';
 
 const rowsOf = (content, items) =>
   withFindings(content, items)
-    .map((action) => ({
-      ...action,
-      siteName: content.inspection.siteName,
-      photoSha256: action.photos[0]?.sha256,
-    }))
+    .map((action) => ({ ...action, photoSha256: action.photos[0]?.sha256 }))
     .sort(byUrgency);
 
 function Progress({ actions }) {

@@ -6,7 +6,7 @@ import { InviteSheet } from '../../components/team/InviteSheet.js';
 import { MemberList } from '../../components/team/MemberList.js';
 import { MemberSheet } from '../../components/team/MemberSheet.js';
 import { Button } from '../../components/ui/Button.js';
-import { QueryState } from '../../components/ui/QueryState.js';
+import { RetryNotice } from '../../components/ui/RetryNotice.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { SectionTitle } from '../../components/ui/SectionTitle.js';
 import { useAccount } from '../../hooks/useAccount.js';
@@ -15,7 +15,7 @@ import { useInvitations } from '../../hooks/useTeam.js';
 
 export function TeamScreen() {
   const [active, deactivated] = partition(useAccount().people, (person) => person.active);
-  const query = useInvitations();
+  const { data: invitations = [], error, refetch } = useInvitations();
   const inviting = useDisclosure();
   const [member, setMember] = useState(null);
 
@@ -28,16 +28,11 @@ export function TeamScreen() {
       }
     >
       <MemberList title="Members" members={active} onChoose={setMember} />
-      <QueryState query={query} isEmpty={(invitations) => invitations.length === 0} empty={null}>
-        {(invitations) => (
-          <>
-            <SectionTitle>Invited</SectionTitle>
-            {invitations.map((invitation) => (
-              <InvitationCard key={invitation.id} invitation={invitation} />
-            ))}
-          </>
-        )}
-      </QueryState>
+      <RetryNotice title="Invitations could not be loaded" error={error} onRetry={refetch} />
+      {invitations.length > 0 && <SectionTitle>Invited</SectionTitle>}
+      {invitations.map((invitation) => (
+        <InvitationCard key={invitation.id} invitation={invitation} />
+      ))}
       <MemberList title="Deactivated" members={deactivated} onChoose={setMember} />
       {inviting.visible && <InviteSheet onClose={inviting.close} />}
       {member && <MemberSheet member={member} onClose={() => setMember(null)} />}

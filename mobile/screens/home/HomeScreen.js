@@ -10,8 +10,10 @@ import { Screen } from '../../components/ui/Screen.js';
 import { SearchField } from '../../components/ui/SearchField.js';
 import { useCurrentPlan } from '../../hooks/useCurrentPlan.js';
 import { useIsOpeningSetup, useOpenSetup } from '../../hooks/useNewInspection.js';
+import { useIsWide } from '../../styles/layout.js';
 
 export function HomeScreen({ route, navigation }) {
+  const isWide = useIsWide();
   const openSetup = useOpenSetup();
   const isOpeningSetup = useIsOpeningSetup();
   const meter = useCurrentPlan() === 'full' ? undefined : <UsageMeter />;
@@ -25,7 +27,7 @@ export function HomeScreen({ route, navigation }) {
       large
       scroll={false}
       title="Inspections"
-      left={<Mark />}
+      left={!isWide && <Mark />}
       right={
         <>
           <SyncButton />
