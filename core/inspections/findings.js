@@ -1,4 +1,5 @@
 import { groupBy, keyBy, sortBy } from 'es-toolkit';
+import { getItemsById } from '../checklists/itemsById.js';
 
 /**
  * An observation, or an item marked deficient that has none yet.
@@ -17,7 +18,7 @@ import { groupBy, keyBy, sortBy } from 'es-toolkit';
  * @returns {Finding[]} Worst first, then in the checklist's order.
  */
 export function listFindings({ responses, observations, photos, actions }, items) {
-  const itemsById = new Map(items.map((item) => [item.id, item]));
+  const itemsById = getItemsById(items);
   const photosByObservation = groupBy(photos, (photo) => photo.observationId);
   const actionByObservation = keyBy(actions, (action) => action.observationId);
   const observedItemIds = new Set(observations.map(({ itemId }) => itemId));

@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 import { reopenedWithReason } from '../actions/reopening.js';
 import { BOUNDS } from '../bounds.js';
+import { getItemsById } from '../checklists/itemsById.js';
 import { canSeeGroup } from '../inspections/access.js';
 import { isFinished } from '../inspections/status.js';
 import { invalidField, Problem } from '../problems.js';
@@ -12,10 +13,6 @@ import { refusal } from './refusals.js';
 const MOST_OF = { observation: BOUNDS.observations, photo: BOUNDS.photos };
 
 const nounFor = (record) => RECORD_TYPES[record.type].label.toLowerCase();
-
-const itemIdsOf = memoize((items) => new Set(items.map((item) => item.id)), {
-  cache: new WeakMap(),
-});
 
 const responseIdsOf = memoize((change) => responseIdsIn(change.id), { cache: new WeakMap() });
 
@@ -48,7 +45,7 @@ function deletedOnlyWhileUnfinished({ stored, record }) {
 }
 
 function itemIsInChecklist({ change, record }) {
-  if (record.itemId && !itemIdsOf(change.items).has(record.itemId)) {
+  if (record.itemId && !getItemsById(change.items).has(record.itemId)) {
     throw invalidField('itemId', "That item is not in this inspection's checklist");
   }
 }
