@@ -1,11 +1,8 @@
-import { createUuidV5Generator, deriveUuidV5 } from '../uuid/v5.js';
+import { deriveUuidV5 } from '../uuid/v5.js';
 
 // Where there can be only one of a record, its id is derived, so that two devices agree on it.
 
-/** @type {(inspectionId: string) => (itemId: string) => string} For one inspection's answers. */
-export const responseIdsIn = createUuidV5Generator;
-
-export const responseIdFor = (inspectionId, itemId) => responseIdsIn(inspectionId)(itemId);
+export const responseIdFor = (inspectionId, itemId) => deriveUuidV5(itemId, inspectionId);
 
 export const signatureIdFor = (inspectionId, role) =>
   deriveUuidV5(`signature ${role}`, inspectionId);

@@ -5,8 +5,8 @@ import { getItemsById } from '../checklists/itemsById.js';
 import { canSeeGroup } from '../inspections/access.js';
 import { isFinished } from '../inspections/status.js';
 import { invalidField, Problem } from '../problems.js';
-import { responseIdsIn } from '../records/ids.js';
 import { parentIdOf, RECORD_TYPES } from '../records/types.js';
+import { createUuidV5Generator } from '../uuid/v5.js';
 import { counted } from '../words.js';
 import { refusal } from './refusals.js';
 
@@ -14,7 +14,9 @@ const MOST_OF = { observation: BOUNDS.observations, photo: BOUNDS.photos };
 
 const nounFor = (record) => RECORD_TYPES[record.type].label.toLowerCase();
 
-const responseIdsOf = memoize((change) => responseIdsIn(change.id), { cache: new WeakMap() });
+const getResponseIdGenerator = memoize((change) => createUuidV5Generator(change.id), {
+  cache: new WeakMap(),
+});
 
 const isAdded = ({ stored, record }) => !record.deleted && (!stored || stored.deleted);
 
@@ -52,7 +54,8 @@ function itemIsInChecklist({ change, record }) {
 
 function answerHasDerivedId({ change, stored, record }) {
   if (stored || record.type !== 'itemResponse') return;
-  if (record.id !== responseIdsOf(change)(record.itemId)) {
+  const deriveResponseId = getResponseIdGenerator(change);
+  if (record.id !== deriveResponseId(record.itemId)) {
     throw invalidField('id', "An answer's id is UUID v5 of its itemId in its inspectionId");
   }
 }

@@ -11,32 +11,32 @@ import { listUsers } from '../data/users.js';
 import { inCompanyWrite } from './companyWrite.js';
 import { authorOf, commitChanges } from './records.js';
 
-const distinct = (records, field) => compact(uniq(records.map((record) => record[field])));
+const listDistinct = (records, field) => compact(uniq(records.map((record) => record[field])));
 
-async function usableGroupIds(trx, user, wanted) {
-  if (isSubset(user.groupIds, wanted)) return wanted;
+async function listWritableGroupIds(trx, user, requestedIds) {
+  if (isSubset(user.groupIds, requestedIds)) return requestedIds;
   const groups = await listGroups(trx, user.companyId);
-  return distinct(groups, 'id').filter((id) => canSeeGroup(user, id));
+  return listDistinct(groups, 'id').filter((id) => canSeeGroup(user, id));
 }
 
 /** @returns {Promise<import('@toeboard/core/sync/push.js').Known>} */
-async function gatherKnown(trx, user, sent) {
+async function loadPushContext(trx, user, sent) {
   // An answer has no row of its own, and references nothing but its inspection.
   const nonAnswers = sent.filter(({ type }) => type !== 'itemResponse');
-  const ids = union(distinct(nonAnswers, 'id'), compact(sent.map(parentIdOf)));
+  const ids = union(listDistinct(nonAnswers, 'id'), compact(sent.map(parentIdOf)));
   const located = await locateRecords(trx, ids);
-  const [reachable, foreign] = partition(located, (home) => canSeeInspection(user, home));
-  const inspections = await findRecords(trx, distinct(reachable, 'inspectionId'));
+  const [reachable, foreign] = partition(located, (location) => canSeeInspection(user, location));
+  const inspections = await findRecords(trx, listDistinct(reachable, 'inspectionId'));
 
   const stored = [...inspections.values()].map(([inspection]) => inspection);
-  const checklistIds = distinct([...stored, ...nonAnswers], 'checklistId');
+  const checklistIds = listDistinct([...stored, ...nonAnswers], 'checklistId');
   const checklists = await findChecklists(trx, user.companyId, checklistIds);
   const hasAssignee = nonAnswers.some((record) => record.assigneeId);
   return {
     inspections,
-    foreignIds: new Set(distinct(foreign, 'id')),
+    foreignIds: new Set(listDistinct(foreign, 'id')),
     checklists: new Map(checklists.map(({ id, items }) => [id, items])),
-    groupIds: await usableGroupIds(trx, user, distinct(nonAnswers, 'groupId')),
+    groupIds: await listWritableGroupIds(trx, user, listDistinct(nonAnswers, 'groupId')),
     people: hasAssignee ? await listUsers(trx, user.companyId) : [],
   };
 }
@@ -47,7 +47,7 @@ export async function pushRecords(services, user, { deviceId, records }) {
   const sent = compact(entries.map((entry) => entry.incoming));
 
   return inCompanyWrite(services, user.companyId, async (write) => {
-    const known = await gatherKnown(write.trx, user, sent);
+    const known = await loadPushContext(write.trx, user, sent);
     const author = authorOf(write, user, deviceId);
     const { changes, conflicts, results } = applyPush(entries, known, author);
     await commitChanges(services, write, changes);
