@@ -1,5 +1,6 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from './useApi.js';
+import { useApiMutation } from './useApiMutation.js';
 
 const KEY = ['schedules'];
 const POLL_INTERVAL_MS = 3000;
@@ -15,10 +16,8 @@ export function useSchedules(queryOptions) {
 }
 
 function useScheduleCall(call) {
-  const api = useApi();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (schedule) => call(api, schedule),
+  return useApiMutation(call, {
     onSuccess() {
       // Not awaited, so that the editor can close before its schedule leaves the list.
       queryClient.invalidateQueries({ queryKey: KEY });

@@ -7,10 +7,10 @@ import { useDetailForm } from '../../hooks/useDetailForm.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { confirm } from '../../services/confirm.js';
+import { FormSheet } from '../form/FormSheet.js';
 import { TextField } from '../form/TextField.js';
 import { MenuSheet } from '../modal/MenuSheet.js';
 import { IconButton } from '../ui/IconButton.js';
-import { DetailSheet } from './DetailSheet.js';
 
 const DELETE = {
   title: 'Delete this action?',
@@ -22,7 +22,7 @@ const DELETE = {
 function TitleSheet({ title, ...sheet }) {
   const form = useDetailForm(titleSchema, { title }, sheet);
   return (
-    <DetailSheet title="Edit title" form={form}>
+    <FormSheet title="Edit title" form={form} onSave={form.save} onClose={sheet.onClose}>
       <TextField
         autoFocus
         multiline
@@ -30,7 +30,7 @@ function TitleSheet({ title, ...sheet }) {
         name="title"
         label="What needs to be done"
       />
-    </DetailSheet>
+    </FormSheet>
   );
 }
 

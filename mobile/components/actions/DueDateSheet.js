@@ -3,9 +3,9 @@ import { addCalendarDays } from '@toeboard/core/dates.js';
 import { useToday } from '../../hooks/useClock.js';
 import { useDetailForm } from '../../hooks/useDetailForm.js';
 import { DateField } from '../form/DateField.js';
+import { FormSheet } from '../form/FormSheet.js';
 import { Chip } from '../ui/Chip.js';
 import { ChipRow } from '../ui/ChipRow.js';
-import { DetailSheet } from './DetailSheet.js';
 
 const DAYS_AHEAD = { Today: 0, Tomorrow: 1, 'In a week': 7, 'In two weeks': 14 };
 
@@ -14,7 +14,7 @@ export function DueDateSheet({ dueDate = null, ...sheet }) {
   const form = useDetailForm(dueDateSchema, { dueDate }, sheet);
 
   return (
-    <DetailSheet title="Move the date" form={form}>
+    <FormSheet title="Move the date" form={form} onSave={form.save} onClose={sheet.onClose}>
       <ChipRow wrap aria-label="Common dates">
         {Object.entries(DAYS_AHEAD).map(([label, days]) => {
           const date = addCalendarDays(today, days);
@@ -29,6 +29,6 @@ export function DueDateSheet({ dueDate = null, ...sheet }) {
         })}
       </ChipRow>
       <DateField control={form.control} name="dueDate" label="Due date" />
-    </DetailSheet>
+    </FormSheet>
   );
 }

@@ -4,8 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { useDetailForm } from '../../hooks/useDetailForm.js';
 import { partyNameOf } from '../../utils/actionOwners.js';
 import { matchesSearch } from '../../utils/matchesSearch.js';
+import { FormSheet } from '../form/FormSheet.js';
 import { TextField } from '../form/TextField.js';
-import { DetailSheet } from './DetailSheet.js';
 import { PartyChips } from './PartyChips.js';
 
 export function PartySheet({ action: { responsibleParty, responsibleEmail }, parties, ...sheet }) {
@@ -17,7 +17,7 @@ export function PartySheet({ action: { responsibleParty, responsibleEmail }, par
       : matchesSearch(typed, partyNameOf(party));
 
   return (
-    <DetailSheet title="Responsible party" form={form}>
+    <FormSheet title="Responsible party" form={form} onSave={form.save} onClose={sheet.onClose}>
       <TextField
         control={form.control}
         name="responsibleParty"
@@ -38,6 +38,6 @@ export function PartySheet({ action: { responsibleParty, responsibleEmail }, par
         hint="Once the report is submitted, they are emailed a link to report the fix. They need no account."
         onSubmitEditing={form.save}
       />
-    </DetailSheet>
+    </FormSheet>
   );
 }

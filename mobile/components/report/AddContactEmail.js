@@ -2,14 +2,14 @@ import { contactEmailSchema } from '@toeboard/core/submissions/schemas.js';
 import { useDetailForm } from '../../hooks/useDetailForm.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { DetailSheet } from '../actions/DetailSheet.js';
+import { FormSheet } from '../form/FormSheet.js';
 import { TextField } from '../form/TextField.js';
 import { Button } from '../ui/Button.js';
 
 function EmailSheet(sheet) {
   const form = useDetailForm(contactEmailSchema, { contactEmail: '' }, sheet);
   return (
-    <DetailSheet title="Site contact" form={form}>
+    <FormSheet title="Site contact" form={form} onSave={form.save} onClose={sheet.onClose}>
       <TextField
         autoFocus
         control={form.control}
@@ -20,7 +20,7 @@ function EmailSheet(sheet) {
         hint="Adding it needs no new signatures."
         onSubmitEditing={form.save}
       />
-    </DetailSheet>
+    </FormSheet>
   );
 }
 

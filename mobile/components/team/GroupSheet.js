@@ -3,9 +3,9 @@ import { useSaveGroup } from '../../hooks/useCompany.js';
 import { useZodForm } from '../../hooks/useZodForm.js';
 import { showToast } from '../../services/toast.js';
 import { optionsOf } from '../../utils/optionsOf.js';
+import { FormSheet } from '../form/FormSheet.js';
 import { RadioField } from '../form/RadioField.js';
 import { TextField } from '../form/TextField.js';
-import { EditSheet } from './EditSheet.js';
 
 /** Edits a group, or creates it if it has no `id`. */
 export function GroupSheet({ group: { id, name, kind }, onClose }) {
@@ -18,7 +18,7 @@ export function GroupSheet({ group: { id, name, kind }, onClose }) {
   });
 
   return (
-    <EditSheet title={id ? 'Edit group' : 'New group'} form={form} onSave={save} onClose={onClose}>
+    <FormSheet title={id ? 'Edit group' : 'New group'} form={form} onSave={save} onClose={onClose}>
       <TextField
         control={form.control}
         name="name"
@@ -33,6 +33,6 @@ export function GroupSheet({ group: { id, name, kind }, onClose }) {
         hint="A user group is a team. A company group is a division or a client. Both give access in the same way."
         options={optionsOf(GROUP_KINDS)}
       />
-    </EditSheet>
+    </FormSheet>
   );
 }

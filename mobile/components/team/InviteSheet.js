@@ -3,9 +3,9 @@ import { useAccount } from '../../hooks/useAccount.js';
 import { useInvite } from '../../hooks/useTeam.js';
 import { useZodForm } from '../../hooks/useZodForm.js';
 import { showToast } from '../../services/toast.js';
+import { FormSheet } from '../form/FormSheet.js';
 import { TextField } from '../form/TextField.js';
 import { AccessFields } from './AccessFields.js';
-import { EditSheet } from './EditSheet.js';
 
 export function InviteSheet({ onClose }) {
   const { groups } = useAccount();
@@ -19,7 +19,7 @@ export function InviteSheet({ onClose }) {
   });
 
   return (
-    <EditSheet
+    <FormSheet
       title="Invite someone"
       saveTitle="Send invitation"
       form={form}
@@ -34,6 +34,6 @@ export function InviteSheet({ onClose }) {
         autoComplete="off"
       />
       <AccessFields control={form.control} />
-    </EditSheet>
+    </FormSheet>
   );
 }

@@ -4,10 +4,10 @@ import { useChangeMember } from '../../hooks/useTeam.js';
 import { useZodForm } from '../../hooks/useZodForm.js';
 import { confirm } from '../../services/confirm.js';
 import { showToast } from '../../services/toast.js';
+import { FormSheet } from '../form/FormSheet.js';
 import { Button } from '../ui/Button.js';
 import { Text } from '../ui/Text.js';
 import { AccessFields } from './AccessFields.js';
-import { EditSheet } from './EditSheet.js';
 
 const STEP_DOWN = {
   title: 'Stop being an admin?',
@@ -46,7 +46,7 @@ export function MemberSheet({ member: { id, name, email, role, groupIds, active 
   }
 
   return (
-    <EditSheet
+    <FormSheet
       title={name}
       form={form}
       saveTitle={active ? 'Save' : 'Reactivate'}
@@ -58,6 +58,6 @@ export function MemberSheet({ member: { id, name, email, role, groupIds, active 
     >
       <Text color="muted">{email}</Text>
       <AccessFields control={form.control} />
-    </EditSheet>
+    </FormSheet>
   );
 }

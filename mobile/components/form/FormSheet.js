@@ -1,10 +1,10 @@
 import { guardClose } from '../../hooks/useLeaveGuard.js';
-import { FormError } from '../form/FormError.js';
 import { Sheet } from '../modal/Sheet.js';
 import { Button } from '../ui/Button.js';
+import { FormError } from './FormError.js';
 
-/** A form that saves to the server. It asks before it closes on unsaved changes. */
-export function EditSheet({ title, form, saveTitle = 'Save', onSave, onClose, footer, children }) {
+/** A sheet for a `useZodForm` form. It asks before it closes on unsaved changes. */
+export function FormSheet({ title, form, saveTitle = 'Save', onSave, onClose, footer, children }) {
   const { isDirty, isSubmitting } = form.formState;
   return (
     <Sheet
