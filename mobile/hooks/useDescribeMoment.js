@@ -11,6 +11,7 @@ export function useDescribeMoment(beforeDate = '') {
   return (moment) => {
     const date = dateIn(moment);
     const time = preventLineBreaks(formatTime(moment));
-    return `${date === today ? 'today' : beforeDate + formatDate(date, today)} at ${time}`;
+    const day = date === today ? 'today' : beforeDate + preventLineBreaks(formatDate(date, today));
+    return `${day} at ${time}`;
   };
 }

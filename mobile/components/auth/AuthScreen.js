@@ -21,7 +21,7 @@ export function AuthScreen({ title, intro, aside, children }) {
             <Stack grow gap="none">
               <Text variant="figure">Toeboard</Text>
               <Text variant="detail" color="muted">
-                From the site walk to the verified fix
+                From site walk to verified fix
               </Text>
             </Stack>
           </Row>

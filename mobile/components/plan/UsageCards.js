@@ -1,6 +1,7 @@
 import { countersPer, FREE_LIMITS } from '@toeboard/core/plans/limits.js';
 import { formatMonth } from '@toeboard/core/plans/months.js';
 import { counted, formatCount } from '@toeboard/core/words.js';
+import { joinPhrases } from '../../utils/lineBreaks.js';
 import { Card } from '../ui/Card.js';
 import { ListRow } from '../ui/ListRow.js';
 import { Stack } from '../ui/Stack.js';
@@ -11,10 +12,12 @@ import { labelOf, UsageBar } from './UsageBar.js';
 const MONTHLY = countersPer('month');
 
 const describeCounts = (counts) =>
-  MONTHLY.map((counter) => {
-    const { noun, plural } = FREE_LIMITS[counter];
-    return counted(counts[counter], noun, plural);
-  }).join(' · ');
+  joinPhrases(
+    MONTHLY.map((counter) => {
+      const { noun, plural } = FREE_LIMITS[counter];
+      return counted(counts[counter], noun, plural);
+    }),
+  );
 
 const rowsOf = (counters, valueOf) =>
   counters.map((counter) => (

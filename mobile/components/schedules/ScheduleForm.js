@@ -9,7 +9,7 @@ import { confirm } from '../../services/confirm.js';
 import { showErrorToast, showToast } from '../../services/toast.js';
 import { ScopeFields, scopeValuesOf } from '../analytics/ScopeFields.js';
 import { EmailListField } from '../form/EmailListField.js';
-import { FormError } from '../form/FormError.js';
+import { FormFooter } from '../form/FormFooter.js';
 import { PickerField } from '../form/PickerField.js';
 import { TextField } from '../form/TextField.js';
 import { Button } from '../ui/Button.js';
@@ -58,7 +58,7 @@ export function ScheduleForm({ title, schedule = BLANK }) {
     <Screen
       title={title}
       footer={
-        <>
+        <FormFooter control={control}>
           {id && (
             <Button
               grow
@@ -69,10 +69,9 @@ export function ScheduleForm({ title, schedule = BLANK }) {
             />
           )}
           <Button grow title="Save" loading={formState.isSubmitting} onPress={save} />
-        </>
+        </FormFooter>
       }
     >
-      <FormError control={control} onRetry={save} />
       <TextField control={control} name="name" label="Name" hint="The subject of each mail." />
       <PickerField
         control={control}

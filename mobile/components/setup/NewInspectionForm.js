@@ -9,7 +9,7 @@ import { useCreateInspection } from '../../hooks/useNewInspection.js';
 import { useZodForm } from '../../hooks/useZodForm.js';
 import { positionFromFix, positionFromForm } from '../../utils/coordinates.js';
 import { setupSchema, SITE_FIELDS } from '../../utils/setupForm.js';
-import { FormError } from '../form/FormError.js';
+import { FormFooter } from '../form/FormFooter.js';
 import { PickerField } from '../form/PickerField.js';
 import { FreeLeft } from '../plan/FreeLeft.js';
 import { Button } from '../ui/Button.js';
@@ -78,15 +78,16 @@ export function NewInspectionForm({ title, checklists, groups, repeated, onCreat
     <Screen
       title={title}
       footer={
-        <Button
-          grow
-          title="Start inspection"
-          loading={form.formState.isSubmitting}
-          onPress={start}
-        />
+        <FormFooter control={control}>
+          <Button
+            grow
+            title="Start inspection"
+            loading={form.formState.isSubmitting}
+            onPress={start}
+          />
+        </FormFooter>
       }
     >
-      <FormError control={control} onRetry={start} />
       <FreeLeft counter="inspections" />
       <SiteFields
         form={form}

@@ -8,7 +8,7 @@ import { Notice } from '../ui/Notice.js';
 import { SignaturePad } from './SignaturePad.js';
 
 /** @param {{ signature: object }} props `signature` comes from `useSignature`. */
-export function SignatureCard({ title, signature, isReadOnly, style }) {
+export function SignatureCard({ title, signature, nameRef, isReadOnly, style }) {
   const { svgPath, signerName } = signature.values;
   const clearButton = (
     <Button
@@ -29,6 +29,7 @@ export function SignatureCard({ title, signature, isReadOnly, style }) {
       />
       <Field error={signature.lacksName && "Enter the signer's name"}>
         <Input
+          ref={nameRef}
           aria-label={`${title} name`}
           placeholder="Signer's name"
           autoCapitalize="words"

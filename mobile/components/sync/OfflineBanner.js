@@ -5,7 +5,7 @@ import { useCurrentPlan } from '../../hooks/useCurrentPlan.js';
 import { useOnline } from '../../hooks/useOnline.js';
 import { useSync } from '../../hooks/useSync.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
-import { layout } from '../../styles/layout.js';
+import { layout, useIsNarrow } from '../../styles/layout.js';
 import { SPACE } from '../../styles/scales.js';
 import { themedStyles } from '../../styles/theme.js';
 import { Icon } from '../ui/Icon.js';
@@ -23,6 +23,7 @@ function OfflineMessage() {
 /** @param {{ wide?: boolean }} props Lines up with a header that takes the whole width. */
 export function OfflineBanner({ wide }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const isSignedIn = Boolean(useWorkspace());
   if (useOnline() || !isSignedIn) return null;
 
@@ -30,7 +31,7 @@ export function OfflineBanner({ wide }) {
     <View role="status" style={styles.banner}>
       <Row style={[styles.content, !wide && layout.readable]}>
         <Icon name="cloud-offline-outline" size={20} color="warning" />
-        <Text variant="label" color="warning">
+        <Text variant="label" color="warning" style={isNarrow && styles.narrowText}>
           <OfflineMessage />
         </Text>
       </Row>
@@ -39,6 +40,7 @@ export function OfflineBanner({ wide }) {
 }
 
 const useStyles = themedStyles((colors) => ({
+  narrowText: { fontSize: 12 },
   banner: { backgroundColor: colors.warningTint },
   content: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
 }));

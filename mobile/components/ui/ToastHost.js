@@ -49,9 +49,14 @@ const KINDS = {
 export function ToastHost() {
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
-  const { left, bottom } = useStore(toastInsets);
+  const navigationInsets = useStore(toastInsets);
+  const position = {
+    left: safeArea.left + navigationInsets.left,
+    right: safeArea.right,
+    bottom: safeArea.bottom + navigationInsets.bottom + FOOTER_HEIGHT,
+  };
   return (
-    <View style={[styles.host, { left, bottom: safeArea.bottom + bottom + FOOTER_HEIGHT }]}>
+    <View style={[styles.host, position]}>
       <Toast
         config={KINDS}
         type="bar"
@@ -69,7 +74,6 @@ const useStyles = themedStyles((colors) => ({
     pointerEvents: 'box-none',
     position: 'absolute',
     top: 0,
-    right: 0,
     marginHorizontal: SPACE.lg,
   },
   bar: {

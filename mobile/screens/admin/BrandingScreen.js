@@ -4,12 +4,11 @@ import { useState } from 'react';
 import { CoverPreview } from '../../components/branding/CoverPreview.js';
 import { LetterField } from '../../components/branding/LetterField.js';
 import { LogoField } from '../../components/branding/LogoField.js';
-import { FormError } from '../../components/form/FormError.js';
+import { FormFooter } from '../../components/form/FormFooter.js';
 import { Button } from '../../components/ui/Button.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { SegmentedControl } from '../../components/ui/SegmentedControl.js';
-import { Stack } from '../../components/ui/Stack.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useSaveBranding } from '../../hooks/useBranding.js';
 import { useCurrentPlan } from '../../hooks/useCurrentPlan.js';
@@ -45,10 +44,9 @@ export function BrandingScreen() {
       scroll={view === 'edit'}
       below={<SegmentedControl label="View" options={VIEWS} value={view} onChange={show} />}
       footer={
-        <Stack grow>
-          <FormError control={form.control} />
-          <Button title="Save" loading={form.formState.isSubmitting} onPress={save} />
-        </Stack>
+        <FormFooter control={form.control}>
+          <Button grow title="Save" loading={form.formState.isSubmitting} onPress={save} />
+        </FormFooter>
       }
     >
       {view === 'preview' ? (

@@ -1,7 +1,7 @@
 import { companySchema } from '@toeboard/core/accounts/schemas.js';
 import { useMemo } from 'react';
 import { ChoiceField } from '../../components/form/ChoiceField.js';
-import { FormError } from '../../components/form/FormError.js';
+import { FormFooter } from '../../components/form/FormFooter.js';
 import { TextField } from '../../components/form/TextField.js';
 import { Button } from '../../components/ui/Button.js';
 import { Screen } from '../../components/ui/Screen.js';
@@ -23,7 +23,11 @@ export function CompanyScreen() {
   return (
     <Screen
       title="Company settings"
-      footer={<Button grow title="Save" loading={form.formState.isSubmitting} onPress={save} />}
+      footer={
+        <FormFooter control={form.control}>
+          <Button grow title="Save" loading={form.formState.isSubmitting} onPress={save} />
+        </FormFooter>
+      }
     >
       <TextField
         control={form.control}
@@ -41,7 +45,6 @@ export function CompanyScreen() {
         hint="Sets the dates on reports, when an action becomes overdue, and when reminders and scheduled reports go out."
         options={zones}
       />
-      <FormError control={form.control} onRetry={save} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { projectSchema, PROVIDERS } from '@toeboard/core/integrations/schemas.js
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { ChoiceField } from '../../components/form/ChoiceField.js';
-import { FormError } from '../../components/form/FormError.js';
+import { FormFooter } from '../../components/form/FormFooter.js';
 import { RadioField } from '../../components/form/RadioField.js';
 import { TextField } from '../../components/form/TextField.js';
 import { announceTest } from '../../components/integrations/announceTest.js';
@@ -52,12 +52,14 @@ export function NewIntegrationScreen({ navigation }) {
     <Screen
       title="Connect a project"
       footer={
-        <Button
-          grow
-          title="Connect and send a test"
-          loading={form.formState.isSubmitting}
-          onPress={connect}
-        />
+        <FormFooter control={form.control}>
+          <Button
+            grow
+            title="Connect and send a test"
+            loading={form.formState.isSubmitting}
+            onPress={connect}
+          />
+        </FormFooter>
       }
     >
       <TextField
@@ -87,7 +89,6 @@ export function NewIntegrationScreen({ navigation }) {
         onSubmitEditing={connect}
         {...ADDRESS_FIELDS[provider]}
       />
-      <FormError control={form.control} onRetry={connect} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { changePasswordSchema } from '@toeboard/core/accounts/schemas.js';
 import { NewPasswordField } from '../../components/auth/NewPasswordField.js';
-import { FormError } from '../../components/form/FormError.js';
+import { FormFooter } from '../../components/form/FormFooter.js';
 import { PasswordField } from '../../components/form/PasswordField.js';
 import { Button } from '../../components/ui/Button.js';
 import { Screen } from '../../components/ui/Screen.js';
@@ -22,7 +22,11 @@ export function ChangePasswordScreen({ navigation }) {
   return (
     <Screen
       title="Change password"
-      footer={<Button grow title="Save" loading={form.formState.isSubmitting} onPress={save} />}
+      footer={
+        <FormFooter control={form.control}>
+          <Button grow title="Save" loading={form.formState.isSubmitting} onPress={save} />
+        </FormFooter>
+      }
     >
       <Text color="muted">This signs you out on your other devices.</Text>
       <PasswordField
@@ -32,7 +36,6 @@ export function ChangePasswordScreen({ navigation }) {
         {...form.leadsTo('password')}
       />
       <NewPasswordField control={form.control} label="New password" onSubmitEditing={save} />
-      <FormError control={form.control} onRetry={save} />
     </Screen>
   );
 }

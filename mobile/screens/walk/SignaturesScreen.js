@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { listFindings } from '@toeboard/core/inspections/findings.js';
 import { sealOf } from '@toeboard/core/inspections/seal.js';
 import { isFinished } from '@toeboard/core/inspections/status.js';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { WithInspection } from '../../components/run/WithInspection.js';
 import { FindingsDigest } from '../../components/signoff/FindingsDigest.js';
@@ -25,6 +26,8 @@ function Signatures({ content, checklist, summary, seal }) {
   const navigation = useNavigation();
   const goBack = useBackTo(ROUTES.inspection, params);
   const { user } = useAccount();
+  const inspectorNameRef = useRef(null);
+  const contactNameRef = useRef(null);
   const inspector = useSignature({ content, seal, role: 'inspector', defaultName: user.name });
   const contact = useSignature({
     content,
@@ -39,6 +42,8 @@ function Signatures({ content, checklist, summary, seal }) {
   function continueToReport() {
     if (!card.isReadOnly && (inspector.lacksName || contact.lacksName)) {
       showToast('Each signature needs a name.', { tone: 'danger' });
+      const emptyNameRef = inspector.lacksName ? inspectorNameRef : contactNameRef;
+      emptyNameRef.current.focus();
     } else {
       navigation.navigate(ROUTES.report, params, { pop: true });
     }
@@ -60,8 +65,18 @@ function Signatures({ content, checklist, summary, seal }) {
         {findings.length > 0 && <FindingsDigest inspection={inspection} findings={findings} />}
       </OutcomeCard>
       <Row wrap top gap="md">
-        <SignatureCard {...card} title="Inspector" signature={inspector} />
-        <SignatureCard {...card} title="Site contact" signature={contact} />
+        <SignatureCard
+          {...card}
+          title="Inspector"
+          signature={inspector}
+          nameRef={inspectorNameRef}
+        />
+        <SignatureCard
+          {...card}
+          title="Site contact"
+          signature={contact}
+          nameRef={contactNameRef}
+        />
       </Row>
       <Text variant="detail" color="muted">
         {"The contact's signature acknowledges receipt only."}
