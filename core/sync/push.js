@@ -1,4 +1,5 @@
 import { compact, groupBy, partition } from 'es-toolkit';
+import { resolveDuplicateAction } from '../actions/duplicates.js';
 import { tellsOfAnEdit } from '../actions/eventKinds.js';
 import { invalidField, Problem } from '../problems.js';
 import { haveSameContent } from '../records/content.js';
@@ -19,6 +20,7 @@ import { orRefusal, toWire } from './wire.js';
  * @property {Map<string, object[]>} checklists By id, the items of each that the company may use.
  * @property {string[]} groupIds The groups that the user may add to.
  * @property {object[]} people The company's users; needed when the push names an assignee.
+ * @property {string} timeZone The company's.
  */
 
 function compareByUpdatedAt({ incoming: first }, { incoming: second }) {
@@ -82,7 +84,7 @@ class Push {
   }
 
   #merge(home, incoming) {
-    const { foreignIds, people } = this.known;
+    const { foreignIds, people, timeZone } = this.known;
     const parentId = parentIdOf(incoming);
     const stored = home?.get(incoming.id);
     if (stored) checkIdentity(stored, incoming);
@@ -96,7 +98,12 @@ class Push {
 
     const change = home ?? this.#start(incoming);
     const { user, deviceId, now } = this.author;
-    const merged = mergeRecord(stored, incoming, { deviceId, userId: user.id, now });
+    const resolved = resolveDuplicateAction(stored, incoming, {
+      change,
+      sent: this.sent,
+      timeZone,
+    });
+    const merged = mergeRecord(stored, resolved, { deviceId, userId: user.id, now });
     const isNewVersion = merged.record.updatedAt !== stored?.updatedAt;
     const wrote = merged.record !== stored;
     if (isNewVersion || (wrote && merged.loser)) {

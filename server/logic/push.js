@@ -20,7 +20,7 @@ async function listWritableGroupIds(trx, user, requestedIds) {
 }
 
 /** @returns {Promise<import('@toeboard/core/sync/push.js').Known>} */
-async function loadPushContext(trx, user, sent) {
+async function loadPushContext({ trx, company }, user, sent) {
   // An answer has no row of its own, and references nothing but its inspection.
   const nonAnswers = sent.filter(({ type }) => type !== 'itemResponse');
   const ids = union(listDistinct(nonAnswers, 'id'), compact(sent.map(parentIdOf)));
@@ -38,6 +38,7 @@ async function loadPushContext(trx, user, sent) {
     checklists: new Map(checklists.map(({ id, items }) => [id, items])),
     groupIds: await listWritableGroupIds(trx, user, listDistinct(nonAnswers, 'groupId')),
     people: hasAssignee ? await listUsers(trx, user.companyId) : [],
+    timeZone: company.timeZone,
   };
 }
 
@@ -47,7 +48,7 @@ export async function pushRecords(services, user, { deviceId, records }) {
   const sent = compact(entries.map((entry) => entry.incoming));
 
   return inCompanyWrite(services, user.companyId, async (write) => {
-    const known = await loadPushContext(write.trx, user, sent);
+    const known = await loadPushContext(write, user, sent);
     const author = authorOf(write, user, deviceId);
     const { changes, conflicts, results } = applyPush(entries, known, author);
     await commitChanges(services, write, changes);

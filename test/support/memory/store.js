@@ -91,6 +91,7 @@ export class RecordStore {
       checklists: this.#itemsByChecklist(),
       groupIds: this.groups.map(({ id }) => id).filter((id) => canSeeGroup(user, id)),
       people: this.people,
+      timeZone: this.company.timeZone,
     };
     const author = this.#author(user, deviceId);
     const { changes, conflicts, results } = applyPush(readPush(records), known, author);
