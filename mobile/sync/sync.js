@@ -15,6 +15,7 @@ const together = (...work) => Promise.allSettled(work).then(() => Promise.all(wo
 export function createSync(context, { account, checklists, conflicts, photos, sends, uploads }) {
   const { connection, events, services } = context;
   const state = createStore(() => ({ passCount: 0, error: null }));
+  let isFileCleanupDue = false;
 
   /**
    * A step that fails holds up no later one, unless the server is out of reach.
@@ -35,8 +36,14 @@ export function createSync(context, { account, checklists, conflicts, photos, se
     let setback = null;
     do {
       setback ??= await tryEach([() => push(context), conflicts.sendDismissals]);
-      if (isOutOfReach(setback)) break;
+      if (isOutOfReach(setback)) throw setback;
     } while (await pullPage(context));
+
+    // Only after a complete pull: its last page has the conflict copies, which can need a file.
+    if (isFileCleanupDue) {
+      isFileCleanupDue = false;
+      await photos.removeUnused();
+    }
     if (setback) throw setback;
   });
 
@@ -66,9 +73,10 @@ export function createSync(context, { account, checklists, conflicts, photos, se
     /** Sends what is waiting. Like `now`, it resolves to what went wrong, or null. */
     sendWork: () => runPass([exchangeRecords, uploads.sendWaiting, sendReports]),
 
-    /** Also refreshes all that is kept for use offline. */
-    now: () =>
-      runPass([
+    /** Also refreshes the data stored for offline use, and deletes unused photo files. */
+    now() {
+      isFileCleanupDue = true;
+      return runPass([
         account.refresh,
         // Side by side, so that a long first pull does not keep a new device from starting work.
         () => together(exchangeRecords(), checklists.refresh()),
@@ -76,7 +84,7 @@ export function createSync(context, { account, checklists, conflicts, photos, se
         sendReports,
         checklists.keepThoseInUse,
         photos.keepLogo,
-        photos.removeUnused,
-      ]),
+      ]);
+    },
   };
 }

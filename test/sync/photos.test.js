@@ -104,7 +104,8 @@ test('a removed photo that is picked again keeps its file until its new record i
   assert.equal(phone.services.files.stored.size, 1);
 });
 
-test("a photo that lost a conflict to a colleague's removal keeps its file", async () => {
+/** A phone with an unsent caption edit on a pending photo that a colleague has since removed. */
+async function createRemovalConflict() {
   const { phone, attach, colleaguesPhone } = await aFindingToPhotograph();
   const photo = await attach();
   await phone.workspace.sync.exchangeRecords();
@@ -113,10 +114,24 @@ test("a photo that lost a conflict to a colleague's removal keeps its file", asy
   server.clock.advance({ minutes: 1 });
   await colleague.remove(photo);
   await colleague.sync();
+  return phone;
+}
+
+test("a photo that lost a conflict to a colleague's removal keeps its file", async () => {
+  const phone = await createRemovalConflict();
 
   await phone.sync();
 
   assert.equal((await phone.counts()).conflictCount, 1);
+  assert.equal(phone.services.files.stored.size, 1);
+});
+
+test('a photo keeps its file if the pull that carries its conflict copy fails', async () => {
+  const phone = await createRemovalConflict();
+  phone.intercept(/GET \/sync/, failWith500);
+
+  await phone.trySync();
+
   assert.equal(phone.services.files.stored.size, 1);
 });
 
