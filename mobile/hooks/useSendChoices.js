@@ -1,8 +1,10 @@
-import { STANDARD_TEMPLATE } from '@toeboard/core/reports/templates.js';
+import { isTemplateInPlan, STANDARD_TEMPLATE } from '@toeboard/core/reports/templates.js';
 import { sendChoicesSchema } from '@toeboard/core/submissions/schemas.js';
 import { compact, uniq, without } from 'es-toolkit';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
 import { readDraft, writeDraft } from '../database/drafts.js';
+import { useCurrentPlan } from './useCurrentPlan.js';
 import { orToast } from './useRecords.js';
 import { useWorkspace } from './useWorkspace.js';
 import { useZodForm } from './useZodForm.js';
@@ -25,6 +27,14 @@ function useFollowContact({ getValues, setValue }, contact) {
   }, [contact, getValues, setValue]);
 }
 
+/** A draft can outlast the trial or plan that included its template. */
+function useResetLockedTemplate({ control, setValue }) {
+  const isLocked = !isTemplateInPlan(useWatch({ control, name: 'template' }), useCurrentPlan());
+  useEffect(() => {
+    if (isLocked) setValue('template', STANDARD_TEMPLATE);
+  }, [isLocked, setValue]);
+}
+
 /**
  * The form for a report's recipients, format and template. Every change is stored on the device as
  * a draft, which is restored on mount until `clearDraft` is called.
@@ -39,6 +49,7 @@ export function useSendChoices(inspectionId, contact) {
   });
   const { subscribe, reset } = form;
   useFollowContact(form, contact);
+  useResetLockedTemplate(form);
 
   const draftName = `send ${inspectionId}`;
   const saveDraft = (draft) => orToast(db.write((sql) => writeDraft(sql, draftName, draft)));

@@ -87,6 +87,18 @@ it("replaces the contact's previous address in restored recipients", async () =>
   expect(screen.queryByLabelText(`Remove ${inspection.contactEmail}`)).toBeNull();
 });
 
+it('replaces a restored template that the plan no longer includes', async () => {
+  const { services, server } = await openReport();
+  await press('Summary', 'radio');
+  await fill({ Recipients: 'owner@example.com' });
+  server.company.plan = 'free';
+
+  restartApp(services);
+
+  await screen.findByLabelText('Remove owner@example.com');
+  await screen.findByRole('radio', { name: 'Standard', checked: true });
+});
+
 it('does not restore the recipients of a report that has been sent', async () => {
   const { services } = await openReport();
   await fill({ Recipients: 'owner@example.com' });
