@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   aChecklist,
   anAction,
@@ -99,6 +99,19 @@ test('"Mark the rest" keeps to its section, and its Undo spares answers given by
   await expectText('2 of 4 answered · 0 critical');
   expect(await findAnswer(items[1], 'N/A')).toBeChecked();
   expect(await findAnswer(items[2], 'Compliant')).not.toBeChecked();
+});
+
+test('"Mark the rest" keeps its section when the list scrolls under the open sheet', async () => {
+  const { items } = await openInspection({ checklist: twoSections() });
+  await press('Mark the rest of Fall protection');
+
+  const ladderItemRowIndex = 4;
+  fireEvent(screen.getByText(items[0].question), 'viewableItemsChanged', {
+    viewableItems: [{ index: ladderItemRowIndex }],
+  });
+
+  expect(screen.getByLabelText('Ladders. Jump to a section')).toBeOnTheScreen();
+  expect(screen.getByText('Mark 3 unanswered items Compliant')).toBeOnTheScreen();
 });
 
 test('search and filters narrow the list, and an answered item stays under the thumb', async () => {

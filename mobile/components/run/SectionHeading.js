@@ -1,7 +1,7 @@
 import { RESULTS } from '@toeboard/core/inspections/results.js';
 import { counted } from '@toeboard/core/words.js';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useRun, useRunResults } from '../../hooks/useRun.js';
 import { SPACE, TARGET } from '../../styles/scales.js';
 import { unansweredIn } from '../../utils/checklistRows.js';
@@ -36,7 +36,8 @@ function MarkRestSheet({ section, onClose }) {
 export function SectionHeading({ section, onPress }) {
   const { isReadOnly } = useRun();
   const restCount = useRunResults((results) => unansweredIn(section, results).length);
-  const sheet = useDisclosure();
+  // `section` follows the scroll position, which can still change after the sheet has opened.
+  const [sectionToMark, setSectionToMark] = useState(null);
   const total = section.items.length;
   const Title = onPress ? Touchable : View;
   const menu = onPress && { onPress, 'aria-label': `${section.name}. Jump to a section` };
@@ -60,11 +61,13 @@ export function SectionHeading({ section, onPress }) {
           variant="link"
           title="Mark the rest…"
           aria-label={`Mark the rest of ${section.name}`}
-          onPress={sheet.open}
+          onPress={() => setSectionToMark(section)}
           style={styles.markRest}
         />
       )}
-      {sheet.visible && <MarkRestSheet section={section} onClose={sheet.close} />}
+      {sectionToMark && (
+        <MarkRestSheet section={sectionToMark} onClose={() => setSectionToMark(null)} />
+      )}
     </Row>
   );
 }
@@ -82,5 +85,5 @@ const styles = StyleSheet.create({
     minHeight: TARGET.min,
   },
   name: { maxWidth: '100%' },
-  markRest: { maxWidth: '40%' },
+  markRest: { maxWidth: '50%' },
 });
