@@ -39,6 +39,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: TARGET.min,
     marginTop: SPACE.xs,
     paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
     backgroundColor: colors.primaryTint,
   },

@@ -13,13 +13,13 @@ export function FormSheet({ title, form, saveTitle = 'Save', onSave, onClose, fo
       onClose={guardClose(isDirty, onClose)}
       footer={
         <>
+          <FormError control={form.control} />
           <Button title={saveTitle} loading={isSubmitting} onPress={onSave} />
           {footer}
         </>
       }
     >
       {children}
-      <FormError control={form.control} />
     </Sheet>
   );
 }

@@ -1,15 +1,19 @@
 import { memo } from 'react';
 import { useRun, useRunSelector } from '../../hooks/useRun.js';
+import { useIsNarrow, useIsWide } from '../../styles/layout.js';
 import { ProgressBar } from '../ui/ProgressBar.js';
 import { Screen } from '../ui/Screen.js';
 import { RunButtons } from './RunButtons.js';
 import { RunPanes } from './RunPanes.js';
 import { Score } from './Score.js';
 
-const formatCounts = ({ answeredCount, itemCount, criticalCount }) =>
-  `${answeredCount} of ${itemCount} answered · ${criticalCount} critical`;
-
-const Counts = () => useRunSelector(({ summary }) => formatCounts(summary));
+function Counts() {
+  const suffix = useIsNarrow() ? '' : ' answered';
+  return useRunSelector(
+    ({ summary: { answeredCount, itemCount, criticalCount } }) =>
+      `${answeredCount} of ${itemCount}${suffix} · ${criticalCount} critical`,
+  );
+}
 
 function Progress() {
   const { items } = useRun();
@@ -20,18 +24,19 @@ function Progress() {
 /** Each part subscribes to the values that it shows, so an answer does not re-render the layout. */
 export const RunLayout = memo(function RunLayout() {
   const siteName = useRunSelector(({ content }) => content.inspection.siteName);
+  const isWide = useIsWide();
 
   return (
     <Screen
-      wide
+      wide={isWide}
       scroll={false}
       title={siteName}
       subtitle={<Counts />}
       right={<Score />}
       below={<Progress />}
-      footer={<RunButtons />}
+      footer={!isWide && <RunButtons />}
     >
-      <RunPanes />
+      <RunPanes footer={isWide && <RunButtons />} />
     </Screen>
   );
 });

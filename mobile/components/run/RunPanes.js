@@ -9,6 +9,7 @@ import { layout, useIsWide } from '../../styles/layout.js';
 import { SPACE } from '../../styles/scales.js';
 import { themedStyles } from '../../styles/theme.js';
 import { EmptyState } from '../ui/EmptyState.js';
+import { Footer } from '../ui/Footer.js';
 import { SearchField } from '../ui/SearchField.js';
 import { ChecklistList } from './ChecklistList.js';
 import { RunNotices } from './RunNotices.js';
@@ -17,7 +18,7 @@ import { RunToolbar } from './RunToolbar.js';
 import { SectionHeading } from './SectionHeading.js';
 
 /** The checklist, with its outline in a second pane where there is room for one. */
-export function RunPanes() {
+export function RunPanes({ footer }) {
   const styles = useStyles();
   const isWide = useIsWide();
   const navigation = useNavigation();
@@ -68,6 +69,7 @@ export function RunPanes() {
             )}
           </View>
         </View>
+        {footer && <Footer>{footer}</Footer>}
       </View>
     </View>
   );

@@ -31,6 +31,7 @@ export function RunToolbar(outline) {
             <View style={layout.fill}>
               <SearchField
                 label="Search questions and standards"
+                placeholder="Search items"
                 value={view.search}
                 onChangeText={view.setSearch}
                 autoFocus={finder.visible}

@@ -35,8 +35,11 @@ export function Screen({
   const leave = useCallback(() => goBack(navigation), [navigation]);
   usePageTitle(title);
 
+  // A `wide` screen renders the footer inside a pane, and a `large` one's footer has no bar.
+  const hasFooterBar = wide || (Boolean(footer) && !large);
+
   return (
-    <Page aboveTabs={large && !isWide}>
+    <Page hasHeader hasFooter={hasFooterBar} aboveTabs={large && !isWide} besideSideBar={isWide}>
       <ScreenHeader {...header} title={title} large={large} wide={wide} onBack={onBack ?? leave} />
       <OfflineBanner wide={wide} />
       {scroll ? (

@@ -24,7 +24,7 @@ export function ScreenHeader({ title, subtitle, large, wide, left, right, below,
             />
           )}
           {left}
-          <View style={layout.fill}>
+          <View style={styles.titles}>
             <Text variant={large ? 'title' : 'heading'} aria-level={1} numberOfLines={2}>
               {title}
             </Text>
@@ -34,7 +34,7 @@ export function ScreenHeader({ title, subtitle, large, wide, left, right, below,
               </Text>
             )}
           </View>
-          <View style={styles.right}>{right}</View>
+          <View style={[styles.right, large && styles.iconsAtEdge]}>{right}</View>
         </Row>
         {below}
       </Stack>
@@ -46,6 +46,9 @@ const useStyles = themedStyles((colors) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.line, backgroundColor: colors.card },
   content: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
   titleRow: { minHeight: TARGET.button },
+  titles: { flex: 1, paddingVertical: SPACE.xs },
   back: { marginLeft: -SPACE.md, marginRight: -SPACE.xs },
   right: { flexDirection: 'row', alignItems: 'center' },
+  // Aligns the last icon, not its larger touch target, with the content's edge.
+  iconsAtEdge: { marginRight: -10 },
 }));

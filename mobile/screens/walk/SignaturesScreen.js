@@ -18,7 +18,6 @@ import { useAccount } from '../../hooks/useAccount.js';
 import { useBackTo } from '../../hooks/useBackTo.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { useSignature } from '../../hooks/useSignature.js';
-import { showToast } from '../../services/toast.js';
 
 function Signatures({ content, checklist, summary, seal }) {
   const { inspection } = content;
@@ -41,7 +40,6 @@ function Signatures({ content, checklist, summary, seal }) {
 
   function continueToReport() {
     if (!card.isReadOnly && (inspector.lacksName || contact.lacksName)) {
-      showToast('Each signature needs a name.', { tone: 'danger' });
       const emptyNameRef = inspector.lacksName ? inspectorNameRef : contactNameRef;
       emptyNameRef.current.focus();
     } else {
