@@ -28,7 +28,7 @@ export function momentOn(date, timeZone, hour = 0) {
 
 export const addCalendarDays = (date, days) => format(addDays(parseISO(date), days), ISO_DATE);
 
-export const calendarDaysBetween = (from, to) =>
+export const countCalendarDays = (from, to) =>
   differenceInCalendarDays(parseISO(to), parseISO(from));
 
 /** @param {string} pattern A date-fns pattern. */

@@ -9,7 +9,6 @@ const UNCOMPILED = [
   '@shopify/flash-list',
   '@formatjs',
   '@noble',
-  'uuid',
 ];
 
 module.exports = {

@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit';
-import { addCalendarDays, calendarDaysBetween, dateIn, formatDate } from '../dates.js';
+import { addCalendarDays, countCalendarDays, dateIn, formatDate } from '../dates.js';
 import { severityOf } from '../inspections/severity.js';
 import { counted } from '../words.js';
 import { isClosed } from './status.js';
@@ -34,7 +34,7 @@ const NEAR_DAYS = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** `Today, Jan 7` or `Jan 21` */
 export function formatDueDate(dueDate, today) {
-  const day = NEAR_DAYS[calendarDaysBetween(today, dueDate)];
+  const day = NEAR_DAYS[countCalendarDays(today, dueDate)];
   return day ? `${day}, ${formatDate(dueDate, today)}` : formatDate(dueDate, today);
 }
 
@@ -49,7 +49,7 @@ export function dueBadgeOf(action, { today, timeZone }) {
   }
   if (dueDate === null) return { label: 'No due date', tone: 'neutral' };
 
-  const days = calendarDaysBetween(today, dueDate);
+  const days = countCalendarDays(today, dueDate);
   if (days < 0) return { label: `${counted(-days, 'day')} overdue`, tone: 'danger' };
   const day = NEAR_DAYS[days]?.toLowerCase() ?? formatDate(dueDate, today);
   return { label: `Due ${day}`, tone: 'neutral' };

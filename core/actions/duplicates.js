@@ -20,8 +20,8 @@ function hasOnlyDefaults(action, records, { change, timeZone }) {
 
 /**
  * An action's id is derived from its observation, so two devices can each create the same action.
- * A version with only defaults then yields to the other without a conflict. If both have only
- * defaults, the earlier due date wins.
+ * A version with only defaults is then replaced by the other without a conflict. If both have
+ * only defaults, the earlier due date wins.
  * @param {object} context
  * @param {import('../sync/InspectionChange.js').InspectionChange} context.change
  * @param {object[]} context.sent Every record of the same push.

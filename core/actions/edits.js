@@ -1,7 +1,7 @@
 import { pickBy } from 'es-toolkit';
 import { dateIn } from '../dates.js';
 import { parseInput } from '../problems.js';
-import { actionIdFor } from '../records/ids.js';
+import { deriveActionId } from '../records/ids.js';
 import { defaultsFor } from './defaults.js';
 import { asRaised, DETAILS, hasChanged, raisedEntry } from './details.js';
 import { closeSchema, commentSchema, reopenSchema, sendBackSchema } from './schemas.js';
@@ -61,7 +61,7 @@ function closing({ note, sha256s = [] }, { user, now }) {
 
 function raising(finding, details, editor) {
   const raised = asRaised({
-    id: actionIdFor(finding.observation.id),
+    id: deriveActionId(finding.observation.id),
     observationId: finding.observation.id,
     ...defaultsFor(finding, dateIn(editor.now, editor.timeZone)),
     ...pickBy(details, Boolean),

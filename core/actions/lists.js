@@ -1,7 +1,7 @@
 import { countBy, mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import { calendarDate, id, line } from '../fields.js';
-import { namesakePrefixOf, siteFilter } from '../inspections/sites.js';
+import { getSiteKeyPrefix, siteFilter } from '../inspections/sites.js';
 import { isOverdue } from './dueDates.js';
 import { actionStatus } from './schemas.js';
 import { ACTION_STATUSES, isClosed, isReadyToVerify } from './status.js';
@@ -46,7 +46,7 @@ const TESTS = {
   readyToVerify: () => isReadyToVerify,
   inspectionId: (inspectionId) => (row) => row.inspectionId === inspectionId,
   site(site) {
-    const prefix = namesakePrefixOf(site);
+    const prefix = getSiteKeyPrefix(site);
     return ({ siteKey }) => (prefix ? siteKey.startsWith(prefix) : siteKey === site);
   },
   search(search) {

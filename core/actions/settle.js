@@ -1,6 +1,6 @@
 import { compact, pickBy } from 'es-toolkit';
 import { dateIn } from '../dates.js';
-import { eventIdFor } from '../records/ids.js';
+import { deriveEventId } from '../records/ids.js';
 import { defaultsFor } from './defaults.js';
 import { asRaised, DETAILS, hasChanged, raisedEntry } from './details.js';
 import { REOPENED } from './edits.js';
@@ -84,7 +84,7 @@ function addHistory(change, action, entries) {
   entries.forEach(({ isCorrection, ...entry }, index) =>
     change.amend({
       type: 'actionEvent',
-      id: eventIdFor(action.id, `${entry.kind} ${stamp}`),
+      id: deriveEventId(action.id, `${entry.kind} ${stamp}`),
       actionId: action.id,
       createdAt: new Date(Date.parse(action.updatedAt) + index).toISOString(),
       ...entry,

@@ -4,7 +4,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
-import { addCalendarDays, calendarDaysBetween, dateIn, formatCalendarDate } from '../dates.js';
+import { addCalendarDays, countCalendarDays, dateIn, formatCalendarDate } from '../dates.js';
 
 /** @typedef {'day' | 'week' | 'month' | 'year'} Unit Weeks start on Monday. */
 
@@ -17,21 +17,25 @@ const UNITS = {
 };
 
 /** The first day of the period that holds `date`, or of the one `offset` periods on. */
-export const periodStart = (date, unit, offset = 0) =>
+export const getPeriodStart = (date, unit, offset = 0) =>
   dateIn(add(UNITS[unit].startOf(parseISO(date)), { [`${unit}s`]: offset }));
 
 /** The last whole period before the one that holds `date`. */
 export const previousPeriod = (date, unit) => ({
-  from: periodStart(date, unit, -1),
-  to: addCalendarDays(periodStart(date, unit), -1),
+  from: getPeriodStart(date, unit, -1),
+  to: addCalendarDays(getPeriodStart(date, unit), -1),
 });
 
 /** @returns {{ unit: Unit, starts: string[] }} The periods of a trend between two dates. */
 export function trendPeriods(first, last) {
-  const days = calendarDaysBetween(first, last);
+  const days = countCalendarDays(first, last);
   const unit = Object.keys(UNITS).find((name) => days < UNITS[name].upToDays);
   const starts = [];
-  for (let start = periodStart(first, unit); start <= last; start = periodStart(start, unit, 1)) {
+  for (
+    let start = getPeriodStart(first, unit);
+    start <= last;
+    start = getPeriodStart(start, unit, 1)
+  ) {
     starts.push(start);
   }
   return { unit, starts };
@@ -40,7 +44,7 @@ export function trendPeriods(first, last) {
 /** A short name for each point of a trend. Months get their year once a name could come twice. */
 export function trendLabels({ trend, trendUnit }) {
   const needsYear =
-    trendUnit === 'month' && calendarDaysBetween(trend[0].date, trend.at(-1).date) >= 365;
+    trendUnit === 'month' && countCalendarDays(trend[0].date, trend.at(-1).date) >= 365;
   const pattern = needsYear ? 'MMM yyyy' : UNITS[trendUnit].pattern;
   return trend.map(({ date }) => formatCalendarDate(date, pattern));
 }

@@ -3,7 +3,7 @@ import { dateIn, momentOn } from '../dates.js';
 import { line, orEmpty, required } from '../fields.js';
 import { NO_RECIPIENTS, recipientsSchema } from '../submissions/schemas.js';
 import { scopeSchema } from './filter.js';
-import { periodStart } from './periods.js';
+import { getPeriodStart } from './periods.js';
 
 const HOUR = 7;
 
@@ -24,7 +24,7 @@ export const runMomentOn = (date, timeZone) => momentOn(date, timeZone, HOUR);
 /** The first Monday, or 1st, whose hour in `timeZone` is still to come. */
 export function nextRunDate(cadence, now, timeZone) {
   const { unit } = CADENCES[cadence];
-  const current = periodStart(dateIn(now, timeZone), unit);
+  const current = getPeriodStart(dateIn(now, timeZone), unit);
   const isToCome = runMomentOn(current, timeZone) > now.toISOString();
-  return isToCome ? current : periodStart(current, unit, 1);
+  return isToCome ? current : getPeriodStart(current, unit, 1);
 }

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { scoreOf } from './score.js';
-import { looseName, siteKeyOf } from './sites.js';
+import { looseName, getSiteKey } from './sites.js';
 import { isFinished } from './status.js';
 
 /**
@@ -16,13 +16,13 @@ const standardOf = ({ standardCode, question }) => looseName(standardCode || que
 
 /** The last finished inspection before this one, of the same site and in the same group. */
 export function previousInspectionAmong(candidates, inspection) {
-  const siteKey = siteKeyOf(inspection);
+  const siteKey = getSiteKey(inspection);
   const earlier = candidates.filter(
     (candidate) =>
       isFinished(candidate) &&
       candidate.groupId === inspection.groupId &&
       candidate.startedAt < inspection.startedAt &&
-      siteKeyOf(candidate) === siteKey,
+      getSiteKey(candidate) === siteKey,
   );
   return sortBy(earlier, ['startedAt', 'id']).at(-1) ?? null;
 }

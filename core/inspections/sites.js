@@ -7,12 +7,12 @@ const KEY_SEPARATOR = '\t';
 export const looseName = (name) => name.normalize('NFKC').toLowerCase().replace(/\s+/g, '');
 
 /** Two inspections are of the same site when this is equal. */
-export const siteKeyOf = ({ client, siteName }) =>
+export const getSiteKey = ({ client, siteName }) =>
   looseName(siteName) + KEY_SEPARATOR + looseName(client);
 
 /** A site name, for any client, or a site key, which ends in the separator if it has no client. */
 export const siteFilter = () => untrimmed(1000);
 
 /** The common prefix of the keys of all sites named `site`. Null if `site` is itself a key. */
-export const namesakePrefixOf = (site) =>
-  site.includes(KEY_SEPARATOR) ? null : siteKeyOf({ siteName: site, client: '' });
+export const getSiteKeyPrefix = (site) =>
+  site.includes(KEY_SEPARATOR) ? null : getSiteKey({ siteName: site, client: '' });

@@ -2,12 +2,12 @@ import { deriveUuidV5 } from '../uuid/v5.js';
 
 // Where there can be only one of a record, its id is derived, so that two devices agree on it.
 
-export const responseIdFor = (inspectionId, itemId) => deriveUuidV5(itemId, inspectionId);
+export const deriveResponseId = (inspectionId, itemId) => deriveUuidV5(itemId, inspectionId);
 
-export const signatureIdFor = (inspectionId, role) =>
+export const deriveSignatureId = (inspectionId, role) =>
   deriveUuidV5(`signature ${role}`, inspectionId);
 
-export const actionIdFor = (observationId) => deriveUuidV5('action', observationId);
+export const deriveActionId = (observationId) => deriveUuidV5('action', observationId);
 
 /** For a history entry that the server writes, so that one cause never makes two. */
-export const eventIdFor = (actionId, cause) => deriveUuidV5(cause, actionId);
+export const deriveEventId = (actionId, cause) => deriveUuidV5(cause, actionId);

@@ -58,7 +58,7 @@ function reconcile(winner, loser) {
 }
 
 /** Sets `updatedAt` and the pushing device's receipt on `record`, which must be a new object. */
-function setVersion(record, updatedAt, incoming, deviceId) {
+function setVersion(record, updatedAt, incoming, { deviceId }) {
   const receipt = [deviceId, incoming.updatedAt, updatedAt];
   const otherReceipts = record.receipts?.filter(([id]) => id !== deviceId);
   record.updatedAt = updatedAt;
@@ -77,15 +77,12 @@ function setVersion(record, updatedAt, incoming, deviceId) {
  */
 export function mergeRecord(stored, incoming, push) {
   const edit = applyEdit(stored, incoming, push);
-  const acceptVersion = (content) =>
-    content === stored
-      ? setVersion({ ...stored }, stored.updatedAt, incoming, push.deviceId)
-      : setVersion(
-          content,
-          nextVersion(stored?.updatedAt, edit.updatedAt),
-          incoming,
-          push.deviceId,
-        );
+
+  function acceptVersion(content) {
+    if (content === stored) return setVersion({ ...stored }, stored.updatedAt, incoming, push);
+    return setVersion(content, nextVersion(stored?.updatedAt, edit.updatedAt), incoming, push);
+  }
+
   if (!stored) return { record: acceptVersion(edit) };
 
   const receipt = stored.receipts.find(([deviceId]) => deviceId === push.deviceId);

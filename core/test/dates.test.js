@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { defaultDueDate, isOverdue } from '../actions/dueDates.js';
-import { periodStart } from '../analytics/periods.js';
+import { getPeriodStart } from '../analytics/periods.js';
 import {
   addCalendarDays,
-  calendarDaysBetween,
+  countCalendarDays,
   dateIn,
   formatDate,
   formatLongDate,
@@ -23,11 +23,11 @@ for (const deviceZone of ['America/Los_Angeles', 'Pacific/Auckland']) {
     process.env.TZ = deviceZone;
     assert.equal(addCalendarDays('2028-02-28', 1), '2028-02-29');
     assert.equal(addCalendarDays('2027-03-13', 2), '2027-03-15');
-    assert.equal(calendarDaysBetween('2027-11-06', '2027-11-08'), 2);
+    assert.equal(countCalendarDays('2027-11-06', '2027-11-08'), 2);
     assert.equal(formatDate('2027-01-01', '2027-06-01'), 'Jan 1');
     assert.equal(formatDate('2026-12-31', '2027-06-01'), 'Dec 31, 2026');
     assert.equal(formatLongDate('2027-01-01'), 'January 1, 2027');
-    assert.equal(periodStart('2027-01-01', 'month', -1), '2026-12-01');
+    assert.equal(getPeriodStart('2027-01-01', 'month', -1), '2026-12-01');
   });
 }
 
@@ -35,7 +35,7 @@ test('calendar arithmetic is correct across a daylight saving change that skips 
   process.env.TZ = 'America/Santiago';
   assert.equal(addCalendarDays('2024-09-07', 1), '2024-09-08');
   assert.equal(addCalendarDays('2024-09-08', -1), '2024-09-07');
-  assert.equal(calendarDaysBetween('2024-09-08', '2024-09-09'), 1);
+  assert.equal(countCalendarDays('2024-09-08', '2024-09-09'), 1);
 });
 
 test('the worse a finding, the sooner its action is due', () => {

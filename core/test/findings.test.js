@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listFindings } from '../inspections/findings.js';
-import { siteKeyOf } from '../inspections/sites.js';
+import { getSiteKey } from '../inspections/sites.js';
 import { statusOf } from '../inspections/status.js';
 import { summarizeInspection } from '../inspections/summary.js';
 import {
@@ -69,7 +69,7 @@ test("status follows from content and the server's word, not from what a client 
 });
 
 test('sites match on client and name, ignoring case and spacing', () => {
-  const key = (siteName, client) => siteKeyOf({ siteName, client });
+  const key = (siteName, client) => getSiteKey({ siteName, client });
   assert.equal(key('Pier  7', 'ACME'), key('pier7', ' Acme'));
   assert.notEqual(key('Pier 7', 'Acme'), key('Pier', '7 Acme'));
 });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { pick } from 'es-toolkit';
 import { v5 as uuidV5 } from 'uuid';
 import { haveSameContent } from '../records/content.js';
-import { responseIdFor } from '../records/ids.js';
+import { deriveResponseId } from '../records/ids.js';
 import { parseRecord } from '../records/parse.js';
 import {
   aChecklist,
@@ -75,5 +75,5 @@ test("only a person's fields make two versions differ", () => {
 });
 
 test("an answer's id is UUID v5 of its item in the namespace of its inspection", () => {
-  assert.equal(responseIdFor(inspection.id, item.id), uuidV5(item.id, inspection.id));
+  assert.equal(deriveResponseId(inspection.id, item.id), uuidV5(item.id, inspection.id));
 });

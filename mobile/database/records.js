@@ -1,4 +1,4 @@
-import { siteKeyOf } from '@toeboard/core/inspections/sites.js';
+import { getSiteKey } from '@toeboard/core/inspections/sites.js';
 import { parentIdOf, RECORD_TYPES } from '@toeboard/core/records/types.js';
 import { groupBy, uniq } from 'es-toolkit';
 import { StorageError } from './StorageError.js';
@@ -94,7 +94,7 @@ async function updateVisibility(sql, inspectionIds) {
 }
 
 function toColumns({ record: { syncState, syncError, ...data }, ...row }) {
-  const siteKey = data.type === 'inspection' ? siteKeyOf(data) : null;
+  const siteKey = data.type === 'inspection' ? getSiteKey(data) : null;
   return { ...row, parentId: parentIdOf(data), siteKey, syncState, syncError, data };
 }
 

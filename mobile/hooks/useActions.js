@@ -1,5 +1,5 @@
 import { isClosed } from '@toeboard/core/actions/status.js';
-import { siteKeyOf } from '@toeboard/core/inspections/sites.js';
+import { getSiteKey } from '@toeboard/core/inspections/sites.js';
 import { listActions } from '../database/actions.js';
 import { useLocalQuery } from './useLocalQuery.js';
 
@@ -14,11 +14,11 @@ export const useActionRows = (siteKey) =>
   });
 
 /** The actions of every inspection of this one's site. */
-export const useSiteActions = (inspection) => useActionRows(siteKeyOf(inspection)).data ?? NONE;
+export const useSiteActions = (inspection) => useActionRows(getSiteKey(inspection)).data ?? NONE;
 
 /** A query for what earlier inspections of this one's site have left open. */
 export function useEarlierActions(inspection) {
-  const { data, error, refetch } = useActionRows(siteKeyOf(inspection));
+  const { data, error, refetch } = useActionRows(getSiteKey(inspection));
   const isLeftOpen = (row) => row.visitedAt < inspection.startedAt && !isClosed(row);
   return { data: data?.filter(isLeftOpen), error, refetch };
 }

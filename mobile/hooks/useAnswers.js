@@ -1,5 +1,5 @@
 import { RESULTS } from '@toeboard/core/inspections/results.js';
-import { responseIdFor } from '@toeboard/core/records/ids.js';
+import { deriveResponseId } from '@toeboard/core/records/ids.js';
 import { counted } from '@toeboard/core/words.js';
 import { useMemo, useRef } from 'react';
 import { confirm } from '../services/confirm.js';
@@ -29,7 +29,7 @@ export function useAnswers(inspectionId) {
   return useMemo(() => {
     const responseOf = (item, result) => ({
       type: 'itemResponse',
-      id: responseIdFor(inspectionId, item.id),
+      id: deriveResponseId(inspectionId, item.id),
       inspectionId,
       itemId: item.id,
       result,

@@ -1,6 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { isOverdue } from '@toeboard/core/actions/dueDates.js';
-import { periodStart } from '@toeboard/core/analytics/periods.js';
+import { getPeriodStart } from '@toeboard/core/analytics/periods.js';
 import { momentOn } from '@toeboard/core/dates.js';
 import { WORKING_SET_SUBMITTED } from '@toeboard/core/sync/workingSet.js';
 import { orderBy, uniqBy } from 'es-toolkit';
@@ -19,7 +19,7 @@ const PAGE_SIZE = 50;
 function criteriaFor(filter, today, timeZone) {
   if (filter === ARCHIVED) return { archived: true };
   if (filter === THIS_MONTH)
-    return { startedFrom: momentOn(periodStart(today, 'month'), timeZone) };
+    return { startedFrom: momentOn(getPeriodStart(today, 'month'), timeZone) };
   return { status: filter, archived: false };
 }
 

@@ -3,13 +3,13 @@ import {
   describeVisit,
   previousInspectionAmong,
 } from '@toeboard/core/inspections/previousVisit.js';
-import { siteKeyOf } from '@toeboard/core/inspections/sites.js';
+import { getSiteKey } from '@toeboard/core/inspections/sites.js';
 import { listInspectionsAt } from '../database/visits.js';
 import { useLocalQuery } from './useLocalQuery.js';
 import { useWorkspace } from './useWorkspace.js';
 
 async function findPreviousVisit({ db, inspections, checklists }, inspection) {
-  const atSite = await db.read((sql) => listInspectionsAt(sql, siteKeyOf(inspection)));
+  const atSite = await db.read((sql) => listInspectionsAt(sql, getSiteKey(inspection)));
   const previous = previousInspectionAmong(atSite, inspection);
   if (!previous) return null;
 
@@ -21,7 +21,7 @@ async function findPreviousVisit({ db, inspections, checklists }, inspection) {
 export function usePreviousVisit(inspection) {
   const workspace = useWorkspace();
   return useLocalQuery({
-    key: ['previousVisit', inspection.id, siteKeyOf(inspection)],
+    key: ['previousVisit', inspection.id, getSiteKey(inspection)],
     watch: ['inspection'],
     queryFn: () => findPreviousVisit(workspace, inspection),
   });

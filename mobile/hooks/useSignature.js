@@ -1,6 +1,6 @@
 import { hasInk } from '@toeboard/core/drawings.js';
 import { validSignatures } from '@toeboard/core/inspections/seal.js';
-import { signatureIdFor } from '@toeboard/core/records/ids.js';
+import { deriveSignatureId } from '@toeboard/core/records/ids.js';
 import { showToast } from '../services/toast.js';
 import { useAutosave } from './useAutosave.js';
 import { useClock } from './useClock.js';
@@ -16,7 +16,7 @@ export function useSignature({ content: { inspection, signatures }, seal, role, 
   const draft = useAutosave(
     valid ?? {
       type: 'signature',
-      id: earlier?.id ?? signatureIdFor(inspection.id, role),
+      id: earlier?.id ?? deriveSignatureId(inspection.id, role),
       inspectionId: inspection.id,
       role,
       signerName: earlier?.signerName ?? defaultName,

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACE } from './scales.js';
 
-const NARROW_BELOW = 360;
+const NARROW_BREAKPOINT = 360;
 const WIDE_FROM = 900;
 const READABLE_WIDTH = 760;
 
@@ -9,7 +9,7 @@ const READABLE_WIDTH = 760;
 export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM;
 
 /** True on the smallest phones, where some content uses a compact layout. */
-export const useIsNarrow = () => useWindowDimensions().width < NARROW_BELOW;
+export const useIsNarrow = () => useWindowDimensions().width < NARROW_BREAKPOINT;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,7 +1,7 @@
-import { periodStart, previousPeriod } from '@toeboard/core/analytics/periods.js';
+import { getPeriodStart, previousPeriod } from '@toeboard/core/analytics/periods.js';
 import { addCalendarDays } from '@toeboard/core/dates.js';
 
-const since = (unit, offset) => (today) => ({ from: periodStart(today, unit, offset) });
+const since = (unit, offset) => (today) => ({ from: getPeriodStart(today, unit, offset) });
 
 /** The ready-made choices of dates. Each `on(today)` gives its `from` and `to`, where it has them. */
 export const DATE_RANGES = {

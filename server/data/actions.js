@@ -1,7 +1,7 @@
 import { searchWordsOf, UNASSIGNED } from '@toeboard/core/actions/lists.js';
 import { EDITED_FIELDS } from '@toeboard/core/records/content.js';
 import { SERVER_FIELDS } from '@toeboard/core/sync/serverFields.js';
-import { atSite, visibleTo } from './inspections.js';
+import { filterBySite, visibleTo } from './inspections.js';
 
 const NOT_CLOSED = ['open', 'in_progress'];
 const OWN_FIELDS = [
@@ -35,7 +35,7 @@ const FILTERS = {
   readyToVerify: (query) =>
     query.where('actions.status', 'in_progress').whereNotNull('fixReportedAt'),
   inspectionId: (query, id) => query.where('inspections.id', id),
-  site: (query, site) => query.modify(atSite(site)),
+  site: (query, site) => query.modify(filterBySite(site)),
   search: (query, search) =>
     searchWordsOf(search).forEach((word) => query.whereRaw(`strpos(${SEARCHED}, ?) > 0`, [word])),
 };

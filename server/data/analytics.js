@@ -1,5 +1,5 @@
 import { pick, pickBy } from 'es-toolkit';
-import { atSite, pageBy, visibleTo, withinReachOf } from './inspections.js';
+import { filterBySite, pageBy, visibleTo, withinReachOf } from './inspections.js';
 import { SEVERITY, TAG } from './outcomes.js';
 import { inSnapshot } from './records.js';
 
@@ -37,7 +37,7 @@ function outcomes(db, selection) {
     .where('completedAt', '>=', since)
     .where('completedAt', '<', until)
     .where(pickBy(pick(selection, ['groupId', 'inspectorId']), Boolean));
-  if (site) query.modify(atSite(site));
+  if (site) query.modify(filterBySite(site));
   if (checklistIds) query.whereIn('checklistId', checklistIds);
   return query;
 }

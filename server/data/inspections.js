@@ -1,4 +1,4 @@
-import { looseName, namesakePrefixOf } from '@toeboard/core/inspections/sites.js';
+import { looseName, getSiteKeyPrefix } from '@toeboard/core/inspections/sites.js';
 import { INSPECTIONS, selectRecords } from './recordTables.js';
 
 /** Narrows a query on `inspections` to the user's company and groups, deleted ones included. */
@@ -12,8 +12,8 @@ export const visibleTo = (user) => (query) =>
   query.modify(withinReachOf(user)).where('inspections.deleted', false);
 
 /** @param {string} site A site's name, whoever the client, or one site's key. */
-export const atSite = (site) => (query) => {
-  const prefix = namesakePrefixOf(site);
+export const filterBySite = (site) => (query) => {
+  const prefix = getSiteKeyPrefix(site);
   if (prefix) query.whereRaw('starts_with(site_key, ?)', [prefix]);
   else query.where('siteKey', site);
 };

@@ -1,5 +1,5 @@
 import { listFindings } from '@toeboard/core/inspections/findings.js';
-import { siteKeyOf } from '@toeboard/core/inspections/sites.js';
+import { getSiteKey } from '@toeboard/core/inspections/sites.js';
 import { isFinished } from '@toeboard/core/inspections/status.js';
 import { isEqual } from 'es-toolkit';
 
@@ -29,7 +29,7 @@ function outcomeOf(content, items) {
     completed_at: isCounted(content) ? inspection.completedAt : null,
     score: inspection.score,
     critical_count: inspection.criticalCount,
-    site_key: siteKeyOf(inspection),
+    site_key: getSiteKey(inspection),
     deficiencies: listFindings(content, items)
       .filter(({ isDeficiency }) => isDeficiency)
       .map(pack),

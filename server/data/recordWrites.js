@@ -1,4 +1,4 @@
-import { siteKeyOf } from '@toeboard/core/inspections/sites.js';
+import { getSiteKey } from '@toeboard/core/inspections/sites.js';
 import { groupBy, sumBy, union } from 'es-toolkit';
 import { answersRow, UPSERT_ANSWERS } from './answers.js';
 import { toColumn } from './database.js';
@@ -52,7 +52,7 @@ function rowsOf(change) {
   const unsavedOf = groupBy(unsaved, (record) => record.type);
   const home = { company_id: inspection.companyId, inspection_id: inspection.id };
   const derived = {
-    site_key: siteKeyOf(inspection),
+    site_key: getSiteKey(inspection),
     record_count: records.length,
     first_stamp: inspection.stamp,
   };

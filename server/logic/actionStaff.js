@@ -3,7 +3,7 @@ import { compact, uniq } from 'es-toolkit';
 
 export const isActiveAdmin = ({ role, active }) => active && role === 'admin';
 
-export const activeAdmins = (people) => people.filter(isActiveAdmin);
+export const listActiveAdmins = (people) => people.filter(isActiveAdmin);
 
 /**
  * The users who look after an action: its assignee, then its inspector. Once neither can see it,
@@ -14,5 +14,5 @@ export function staffFor({ assigneeId, inspectorId, groupId }, people) {
   const staff = compact(uniq([assigneeId, inspectorId]))
     .map((id) => people.find((person) => person.id === id))
     .filter((person) => person.active && canSeeGroup(person, groupId));
-  return staff.length > 0 ? staff : activeAdmins(people);
+  return staff.length > 0 ? staff : listActiveAdmins(people);
 }

@@ -5,7 +5,7 @@ import { keyBy, memoize, pick } from 'es-toolkit';
 import { beyond, countActions, findAction, placeOf, selectActions } from '../data/actions.js';
 import { findChecklist } from '../data/checklists.js';
 import { findCompany } from '../data/companies.js';
-import { actionsCsv } from '../reports/actionsCsv.js';
+import { streamActionsCsv } from '../reports/actionsCsv.js';
 
 const PAGE_SIZE = 100;
 const EXPORT_PAGE_SIZE = 2000;
@@ -67,5 +67,5 @@ async function* eachAction(db, user, filter, today) {
 /** @returns {Promise<import('node:stream').Readable>} */
 export async function exportActions(services, user, filter) {
   const calendar = await calendarFor(services, user);
-  return actionsCsv(eachAction(services.db, user, filter, calendar.today), calendar);
+  return streamActionsCsv(eachAction(services.db, user, filter, calendar.today), calendar);
 }

@@ -1,4 +1,4 @@
-import { periodStart } from '@toeboard/core/analytics/periods.js';
+import { getPeriodStart } from '@toeboard/core/analytics/periods.js';
 import { momentOn } from '@toeboard/core/dates.js';
 import { sumBy } from 'es-toolkit';
 import { countActions } from '../data/actions.js';
@@ -10,7 +10,7 @@ import { readScores } from './analytics.js';
 export async function readDashboard(services, user) {
   const { db } = services;
   const { timeZone, today } = await calendarFor(services, user);
-  const since = momentOn(periodStart(today, 'month'), timeZone);
+  const since = momentOn(getPeriodStart(today, 'month'), timeZone);
   const { averageScore, criticalCount } = await readScores(db, { user, timeZone, since });
   const actionsThatAre = async (filter) =>
     sumBy(await countActions(db, user, filter, today), ({ count }) => count);

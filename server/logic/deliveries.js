@@ -7,7 +7,7 @@ import { findDelivery, findSubmission, moveDelivery } from '../data/submissions.
 import { reportMail } from '../mail/report.js';
 import { explainMailFailure, isRefusal } from '../services/mailer.js';
 import { inCompanyWrite } from './companyWrite.js';
-import { downloadLinkFor } from './downloads.js';
+import { buildDownloadLink } from './downloads.js';
 import { fixLinkForReport } from './fixLinkMail.js';
 import { requireInspection } from './inspections.js';
 import { messageIdFor } from './mail.js';
@@ -42,7 +42,7 @@ export async function mailCarrying(services, submission, { link, closing }) {
 
 async function send(services, delivery, submission, closing) {
   const { config, mailer } = services;
-  const link = downloadLinkFor(config, delivery);
+  const link = buildDownloadLink(config, delivery);
   await mailer.send({
     ...(await mailCarrying(services, submission, { link, closing })),
     to: delivery.email,

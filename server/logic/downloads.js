@@ -4,7 +4,7 @@ import { findCompany } from '../data/companies.js';
 import { findProjectDelivery } from '../data/projectDeliveries.js';
 import { findDelivery, findSubmission } from '../data/submissions.js';
 import { findUser, listUsers } from '../data/users.js';
-import { activeAdmins } from './actionStaff.js';
+import { listActiveAdmins } from './actionStaff.js';
 import { isSameSecret, signMessage } from './secrets.js';
 
 const LINK_DAYS = 90;
@@ -13,7 +13,7 @@ const LINK_DAYS = 90;
 const deriveToken = (config, { id, email = '' }) => signMessage(config, `download:${id}:${email}`);
 
 /** Where a recipient or a connected project, which has no account, fetches a report. */
-export const downloadLinkFor = (config, delivery) => ({
+export const buildDownloadLink = (config, delivery) => ({
   url: `${config.publicUrl}/api/deliveries/${delivery.id}/file?token=${deriveToken(config, delivery)}`,
   days: LINK_DAYS,
 });
@@ -22,7 +22,7 @@ export const downloadLinkFor = (config, delivery) => ({
 async function findSender(db, { senderId }) {
   const user = await findUser(db, senderId);
   const company = await findCompany(db, user.companyId);
-  const [contact] = user.active ? [user] : activeAdmins(await listUsers(db, company.id));
+  const [contact] = user.active ? [user] : listActiveAdmins(await listUsers(db, company.id));
   return { companyName: company.name, contact };
 }
 

@@ -4,7 +4,7 @@ import { groupBy } from 'es-toolkit';
 import { listObservations, listOutcomes } from '../data/analytics.js';
 import { findChecklist } from '../data/checklists.js';
 import { tagIn, tagOf } from '../data/outcomes.js';
-import { findingsCsv } from '../reports/findingsCsv.js';
+import { streamFindingsCsv } from '../reports/findingsCsv.js';
 import { selectionFor } from './selection.js';
 
 const PAGE_SIZE = 100;
@@ -43,4 +43,4 @@ async function* eachFinding(db, selection) {
 
 /** @returns {Promise<import('node:stream').Readable>} Newest inspection first, worst finding first. */
 export const exportFindings = async ({ db }, user, filter) =>
-  findingsCsv(eachFinding(db, await selectionFor(db, user, filter)));
+  streamFindingsCsv(eachFinding(db, await selectionFor(db, user, filter)));

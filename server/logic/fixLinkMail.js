@@ -2,7 +2,7 @@ import { nameAndAddress } from '@toeboard/core/actions/details.js';
 import { isSameHolder } from '@toeboard/core/actions/fixLinks.js';
 import { isClosed } from '@toeboard/core/actions/status.js';
 import { contactAddressOf } from '@toeboard/core/inspections/contact.js';
-import { eventIdFor } from '@toeboard/core/records/ids.js';
+import { deriveEventId } from '@toeboard/core/records/ids.js';
 import { findFixLink, listFixLinks, updateFixLink } from '../data/fixLinks.js';
 import { findContent } from '../data/records.js';
 import { fixLinkBlocks, handoverMail, updateMail } from '../mail/fixLinks.js';
@@ -20,7 +20,7 @@ function recordDelivery(services, { link, holder }, { actions, cause, failure = 
     : { kind: 'notified', text: recipient };
   const records = actions.map(({ id }) => ({
     type: 'actionEvent',
-    id: eventIdFor(id, `${entry.kind} ${cause}`),
+    id: deriveEventId(id, `${entry.kind} ${cause}`),
     actionId: id,
     ...entry,
   }));

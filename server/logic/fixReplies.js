@@ -1,7 +1,7 @@
 import { actionsCoveredBy, fixReplySchema, hasLapsed } from '@toeboard/core/actions/fixLinks.js';
 import { isClosed } from '@toeboard/core/actions/status.js';
 import { parseInput, Problem } from '@toeboard/core/problems.js';
-import { eventIdFor } from '@toeboard/core/records/ids.js';
+import { deriveEventId } from '@toeboard/core/records/ids.js';
 import { union } from 'es-toolkit';
 import { findFixLink, updateFixLink } from '../data/fixLinks.js';
 import { findContent } from '../data/records.js';
@@ -26,18 +26,18 @@ export function readLinkedPhoto(services, { link, actions }, sha256) {
 }
 
 // Signed, or a made-up receipt could attach, and so reveal, any photo of the company's.
-const receiptFor = (config, link, sha256) =>
+const signReceipt = (config, link, sha256) =>
   `${sha256}.${signMessage(config, `photo:${link.id}:${sha256}`)}`;
 
 function photoNamedBy(config, link, receipt) {
   const [sha256] = receipt.split('.');
-  return isSameSecret(receipt, receiptFor(config, link, sha256)) ? sha256 : null;
+  return isSameSecret(receipt, signReceipt(config, link, sha256)) ? sha256 : null;
 }
 
 /** Stores a photo and gives a receipt for it, which a form can hold on to through an error. */
 export async function keepLinkedPhoto(services, { link }, bytes) {
   const { sha256 } = await uploadImage(services, { id: null, companyId: link.companyId }, bytes);
-  return receiptFor(services.config, link, sha256);
+  return signReceipt(services.config, link, sha256);
 }
 
 async function tellStaff(services, trx, { view, action, event }) {
@@ -68,7 +68,7 @@ export async function replyByLink(services, view, { actionId, formId, photoRecei
   const { id: linkId, companyId, inspectionId } = view.link;
   const sha256 = photoNamedBy(services.config, view.link, photoReceipt);
   const said = { kind, text: note, sha256, authorName: name, viaLink: true };
-  const id = eventIdFor(actionId, JSON.stringify([linkId, formId, said]));
+  const id = deriveEventId(actionId, JSON.stringify([linkId, formId, said]));
   const event = { type: 'actionEvent', id, actionId, ...said };
 
   await inCompanyWrite(services, companyId, async (write) => {

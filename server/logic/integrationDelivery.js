@@ -1,4 +1,4 @@
-import { siteKeyOf } from '@toeboard/core/inspections/sites.js';
+import { getSiteKey } from '@toeboard/core/inspections/sites.js';
 import { uniqBy } from 'es-toolkit';
 import { findIntegration, listIntegrations, updateIntegration } from '../data/integrations.js';
 import {
@@ -9,7 +9,7 @@ import {
 } from '../data/projectDeliveries.js';
 import { findSubmission } from '../data/submissions.js';
 import { isRefusal } from '../services/mailer.js';
-import { downloadLinkFor } from './downloads.js';
+import { buildDownloadLink } from './downloads.js';
 import { CONNECTED, failedWith, providerOf } from './integrationProviders.js';
 
 const JOB = 'deliver-to-project';
@@ -17,7 +17,7 @@ const JOB = 'deliver-to-project';
 const covers = (integration, inspection) =>
   integration.groupId
     ? integration.groupId === inspection.groupId
-    : siteKeyOf(integration) === siteKeyOf(inspection);
+    : getSiteKey(integration) === getSiteKey(inspection);
 
 /** Queues a submitted report for each project that is connected to its site or its group. */
 export async function queueForProjects({ jobs }, trx, { inspection, submission }) {
@@ -51,7 +51,7 @@ export async function deliverToProject(services, { id, round }, { isLastTry }) {
   if (!integration) return;
 
   const submission = await findSubmission(db, delivery.submissionId);
-  const link = downloadLinkFor(config, delivery);
+  const link = buildDownloadLink(config, delivery);
   try {
     await providerOf(integration).sendReport(services, integration, { id, submission, link });
   } catch (error) {

@@ -7,7 +7,7 @@ import { claimEndingTrials, findCompany, updateCompany } from '../data/companies
 import { listUsage } from '../data/usage.js';
 import { listUsers } from '../data/users.js';
 import { trialEndingMail, upgradeRequestMail } from '../mail/plans.js';
-import { activeAdmins } from './actionStaff.js';
+import { listActiveAdmins } from './actionStaff.js';
 import { inCompanyWrite } from './companyWrite.js';
 import { queueMail } from './mail.js';
 
@@ -74,7 +74,7 @@ export const warnOfEndingTrials = (services) =>
     const url = `${services.config.publicUrl}/plan`;
     for (const company of await claimEndingTrials(trx, now, daysAfter(now, TRIAL_WARNING_DAYS))) {
       const people = await listUsers(trx, company.id);
-      const mails = activeAdmins(people).map(({ email }) => ({
+      const mails = listActiveAdmins(people).map(({ email }) => ({
         to: email,
         ...trialEndingMail({ company, url }),
       }));

@@ -19,7 +19,7 @@ import {
 import { listUsers } from '../data/users.js';
 import { LISTED_FIELDS } from '../mail/actionList.js';
 import { digestMail } from '../mail/reminders.js';
-import { activeAdmins, staffFor } from './actionStaff.js';
+import { listActiveAdmins, staffFor } from './actionStaff.js';
 import { calendarOf } from './actions.js';
 import { mintFixUrl } from './fixLinkAccess.js';
 import { deliverMail, messageIdFor } from './mail.js';
@@ -48,7 +48,7 @@ function linkFor(action, linksByInspection) {
 function mentionsOf(action, { people, linksByInspection, today }) {
   const [owner] = staffFor(action, people);
   const isEscalated = action.severity === CRITICAL && isOverdue(action, today);
-  const admins = isEscalated ? activeAdmins(people).filter((admin) => admin !== owner) : [];
+  const admins = isEscalated ? listActiveAdmins(people).filter((admin) => admin !== owner) : [];
   const link = needsFixing(action) && linkFor(action, linksByInspection);
   return [
     { email: owner.email, part: 'own' },

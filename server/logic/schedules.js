@@ -1,4 +1,4 @@
-import { periodStart, previousPeriod } from '@toeboard/core/analytics/periods.js';
+import { getPeriodStart, previousPeriod } from '@toeboard/core/analytics/periods.js';
 import { CADENCES, nextRunDate, runMomentOn } from '@toeboard/core/analytics/schedules.js';
 import { addCalendarDays, dateIn } from '@toeboard/core/dates.js';
 import { invalidField, Problem } from '@toeboard/core/problems.js';
@@ -15,7 +15,7 @@ import {
 import { calendarFor } from './actions.js';
 import { spendTry } from './rateLimits.js';
 
-const present = ({ failureReasons, ...schedule }, timeZone) => ({
+const presentSchedule = ({ failureReasons, ...schedule }, timeZone) => ({
   ...omit(schedule, ['nextRunDate']),
   nextRunAt: runMomentOn(schedule.nextRunDate, timeZone),
   failures: schedule.recipients
@@ -31,7 +31,7 @@ function found(schedule) {
 export async function readSchedules(services, user) {
   const { timeZone } = await calendarFor(services, user);
   const schedules = await listSchedules(services.db, user.companyId);
-  return schedules.map((schedule) => present(schedule, timeZone));
+  return schedules.map((schedule) => presentSchedule(schedule, timeZone));
 }
 
 export async function createSchedule(services, user, fields) {
@@ -41,7 +41,7 @@ export async function createSchedule(services, user, fields) {
     companyId: user.companyId,
     nextRunDate: nextRunDate(fields.cadence, services.clock.now(), timeZone),
   });
-  return present(schedule, timeZone);
+  return presentSchedule(schedule, timeZone);
 }
 
 export async function changeSchedule(services, user, id, fields) {
@@ -51,7 +51,10 @@ export async function changeSchedule(services, user, id, fields) {
   const timing = fields.cadence !== stored.cadence && {
     nextRunDate: nextRunDate(fields.cadence, clock.now(), timeZone),
   };
-  return present(found(await updateSchedule(db, { id }, { ...fields, ...timing })), timeZone);
+  return presentSchedule(
+    found(await updateSchedule(db, { id }, { ...fields, ...timing })),
+    timeZone,
+  );
 }
 
 export async function removeSchedule({ db }, { companyId }, id) {
@@ -80,7 +83,7 @@ const run = (services, schedule, now) =>
     const next = nextRunDate(schedule.cadence, now, schedule.timeZone);
     const unchanged = pick(schedule, ['id', 'cadence', 'nextRunDate']);
     const claimed = await updateSchedule(trx, unchanged, { nextRunDate: next });
-    const lastDue = periodStart(next, CADENCES[schedule.cadence].unit, -1);
+    const lastDue = getPeriodStart(next, CADENCES[schedule.cadence].unit, -1);
     if (claimed) await queueMails(services, trx, claimed, lastDue);
   });
 

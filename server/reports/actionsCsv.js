@@ -1,6 +1,6 @@
 import { isOverdue } from '@toeboard/core/actions/dueDates.js';
 import { statusBadgeOf } from '@toeboard/core/actions/status.js';
-import { calendarDaysBetween, dateIn } from '@toeboard/core/dates.js';
+import { countCalendarDays, dateIn } from '@toeboard/core/dates.js';
 import { severityOf } from '@toeboard/core/inspections/severity.js';
 import { streamCsv } from './csv.js';
 
@@ -9,7 +9,7 @@ const createColumns = ({ today, timeZone }) => ({
   Status: (action) => statusBadgeOf(action).label,
   'Due date': (action) => action.dueDate,
   'Days overdue': (action) =>
-    isOverdue(action, today) ? calendarDaysBetween(action.dueDate, today) : null,
+    isOverdue(action, today) ? countCalendarDays(action.dueDate, today) : null,
   Severity: (action) => severityOf(action.severity).label,
   Site: (action) => action.siteName,
   Client: (action) => action.client,
@@ -26,4 +26,4 @@ const createColumns = ({ today, timeZone }) => ({
 });
 
 /** @param {AsyncIterable<object>} actions As `GET /actions` gives them. */
-export const actionsCsv = (actions, calendar) => streamCsv(createColumns(calendar), actions);
+export const streamActionsCsv = (actions, calendar) => streamCsv(createColumns(calendar), actions);

@@ -22,4 +22,4 @@ const COLUMNS = {
 };
 
 /** @param {AsyncIterable<{ finding: object, inspection: object }>} findings */
-export const findingsCsv = (findings) => streamCsv(COLUMNS, findings);
+export const streamFindingsCsv = (findings) => streamCsv(COLUMNS, findings);

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { periodStart } from '@toeboard/core/analytics/periods.js';
+import { getPeriodStart } from '@toeboard/core/analytics/periods.js';
 import { dateIn } from '@toeboard/core/dates.js';
 import { listFindings } from '@toeboard/core/inspections/findings.js';
-import { siteKeyOf } from '@toeboard/core/inspections/sites.js';
+import { getSiteKey } from '@toeboard/core/inspections/sites.js';
 import { summarizeInspection } from '@toeboard/core/inspections/summary.js';
 import { countBy, groupBy, mapValues, mean, orderBy, round, sumBy } from 'es-toolkit';
 import Papa from 'papaparse';
@@ -44,7 +44,7 @@ const completed = walks
     ...summarizeInspection(walk, walk.checklist.items),
     findings: listFindings(walk, walk.checklist.items),
     date: dateIn(walk.inspection.completedAt, TIME_ZONE),
-    site: siteKeyOf(walk.inspection),
+    site: getSiteKey(walk.inspection),
     group: walk.inspection.groupId,
     inspector: walk.inspector.user.id,
     title: walk.checklist.title,
@@ -84,7 +84,7 @@ async function expectFigures(query, { inspection = () => true, finding = () => t
       },
       {
         totals: [...scoresOf(chosen), criticalsOf(chosen), deficiencies.length],
-        trend: per(({ date }) => periodStart(date, trendUnit), scoresOf),
+        trend: per(({ date }) => getPeriodStart(date, trendUnit), scoresOf),
         topStandards: countBy(deficiencies, standardOf),
         bySite: countBy(deficiencies, ({ site }) => site),
         ranking: per(

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
-import { downloadLinkFor } from '../logic/downloads.js';
+import { buildDownloadLink } from '../logic/downloads.js';
 import { uploadChecklist } from './support/checklists.js';
 import { storeSigned, submit } from './support/reports.js';
 import { startTestServer } from './support/testServer.js';
@@ -16,7 +16,7 @@ const signed = await storeSigned(admin, await uploadChecklist(admin, [2]));
 async function createDownloadLink() {
   const sender = await server.addInspector(admin);
   const { deliveries } = await submit(sender.ok, signed, { format: 'docx' });
-  return { sender, url: downloadLinkFor(server.services.config, deliveries[0]).url };
+  return { sender, url: buildDownloadLink(server.services.config, deliveries[0]).url };
 }
 
 async function fetchPage(url) {

@@ -15,22 +15,22 @@ function createEditor(phone) {
   return { user, people, now: server.clock.now(), timeZone: company.timeZone, newId: randomUUID };
 }
 
-/** Two phones each raise the action of one observation offline, `later` a day after `earlier`. */
-async function raiseTwice(earlierDetails, laterDetails) {
+/** Two phones each create the action of one observation offline, `later` a day after `earlier`. */
+async function createDuplicateActions(earlierDetails, laterDetails) {
   const { phone, inspection, colleaguesPhone } = await aCrew(server);
   const observation = anObservation(inspection);
   await phone.save(inspection, observation);
   await phone.sync();
   const phones = { earlier: phone, later: await colleaguesPhone() };
 
-  async function raiseAction(device, details) {
+  async function saveNewAction(device, details) {
     const [action, ...events] = createAction({ observation }, details, createEditor(device));
     await device.save(action, ...events);
     return action;
   }
-  const earlierAction = await raiseAction(phones.earlier, earlierDetails);
+  const earlierAction = await saveNewAction(phones.earlier, earlierDetails);
   server.clock.advance({ days: 1 });
-  const laterAction = await raiseAction(phones.later, laterDetails);
+  const laterAction = await saveNewAction(phones.later, laterDetails);
 
   async function syncAll() {
     for (const device of [phones.earlier, phones.later, phones.earlier]) await device.sync();
@@ -48,20 +48,26 @@ async function raiseTwice(earlierDetails, laterDetails) {
 
 for (const first of ['earlier', 'later']) {
   test(`two default actions merge to the earlier due date, when the ${first} syncs first`, async () => {
-    const { phones, earlierAction, assertConverged } = await raiseTwice({}, {});
+    const { phones, earlierAction, assertConverged } = await createDuplicateActions({}, {});
     await phones[first].sync();
     await assertConverged('dueDate', earlierAction.dueDate);
   });
 
   test(`a default action does not overwrite a responsible party, when the ${first} syncs first`, async () => {
-    const { phones, assertConverged } = await raiseTwice({ responsibleParty: 'Apex' }, {});
+    const { phones, assertConverged } = await createDuplicateActions(
+      { responsibleParty: 'Apex' },
+      {},
+    );
     await phones[first].sync();
     await assertConverged('responsibleParty', 'Apex');
   });
 }
 
 test('a default action that is replayed after a lost reply causes no conflict', async () => {
-  const { phones, assertConverged } = await raiseTwice({ responsibleParty: 'Apex' }, {});
+  const { phones, assertConverged } = await createDuplicateActions(
+    { responsibleParty: 'Apex' },
+    {},
+  );
   await phones.earlier.sync();
   phones.later.intercept(/POST \/sync/, loseReply);
   await phones.later.trySync();
@@ -71,7 +77,7 @@ test('a default action that is replayed after a lost reply causes no conflict', 
 });
 
 test("a chosen due date counts as user input even if it equals that day's default", async () => {
-  const { phones, earlierAction, laterAction, syncAll } = await raiseTwice(
+  const { phones, earlierAction, laterAction, syncAll } = await createDuplicateActions(
     {},
     { responsibleParty: 'Apex' },
   );
@@ -87,7 +93,7 @@ test("a chosen due date counts as user input even if it equals that day's defaul
 });
 
 test('two new actions that both hold user input still conflict', async () => {
-  const { phones, syncAll } = await raiseTwice(
+  const { phones, syncAll } = await createDuplicateActions(
     { responsibleParty: 'Apex' },
     { dueDate: '2030-01-01' },
   );

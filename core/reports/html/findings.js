@@ -9,7 +9,7 @@ const detail = ({ label, text, isBrief }) =>
     <dd>${lines(text)}</dd>
   </div>`;
 
-/** A finding that fits one page is not split, and a single photo stands beside its text. */
+/** A finding that fits one page is not split, and a single photo is placed beside its text. */
 function getLayoutClasses(finding) {
   if (!fitsOnePage(finding)) return 'stacked';
   return finding.photos.length === 1 ? 'beside whole' : 'stacked whole';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { assembleInspection } from '../../inspections/content.js';
 import { sealOf } from '../../inspections/seal.js';
-import { actionIdFor, responseIdFor, signatureIdFor } from '../../records/ids.js';
+import { deriveActionId, deriveResponseId, deriveSignatureId } from '../../records/ids.js';
 import { parseRecord } from '../../records/parse.js';
 
 // Builders of whole, valid records as a device sends them. `fields` are laid on last and are not
@@ -61,7 +61,7 @@ export const anAnswer = (inspection, item, result = 'compliant', fields = {}) =>
   build(
     'itemResponse',
     {
-      id: responseIdFor(inspection.id, item.id),
+      id: deriveResponseId(inspection.id, item.id),
       inspectionId: inspection.id,
       itemId: item.id,
       result: 'compliant',
@@ -98,7 +98,7 @@ export function aSignature(records, { role = 'inspector', ...fields } = {}) {
   return build(
     'signature',
     {
-      id: signatureIdFor(content.inspection.id, role),
+      id: deriveSignatureId(content.inspection.id, role),
       inspectionId: content.inspection.id,
       role,
       signerName: role === 'inspector' ? 'Sample Inspector' : 'Sample Contact',
@@ -114,7 +114,7 @@ export const anAction = (observation, fields) =>
   build(
     'correctiveAction',
     {
-      id: actionIdFor(observation.id),
+      id: deriveActionId(observation.id),
       observationId: observation.id,
       title: 'Install a guardrail.',
       dueDate: '2024-01-09',

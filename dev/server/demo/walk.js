@@ -3,7 +3,7 @@ import { correctOnSite, createAction } from '@toeboard/core/actions/edits.js';
 import { assembleInspection } from '@toeboard/core/inspections/content.js';
 import { sealOf } from '@toeboard/core/inspections/seal.js';
 import { isFinished } from '@toeboard/core/inspections/status.js';
-import { responseIdFor, signatureIdFor } from '@toeboard/core/records/ids.js';
+import { deriveResponseId, deriveSignatureId } from '@toeboard/core/records/ids.js';
 import { parseRecord } from '@toeboard/core/records/parse.js';
 import { subMinutes } from 'date-fns/subMinutes';
 import { HAZARDS } from './hazards.js';
@@ -53,7 +53,7 @@ function signaturesFor(inspection, contentHash, { user, now }) {
   const signers = { inspector: user.name, contact: inspection.contactName };
   return Object.entries(signers).map(([role, signerName]) => ({
     type: 'signature',
-    id: signatureIdFor(inspection.id, role),
+    id: deriveSignatureId(inspection.id, role),
     inspectionId: inspection.id,
     role,
     signerName,
@@ -86,7 +86,7 @@ export function walkSite(visit, { checklist, groupId, ...context }) {
     const otherwise = NOT_ON_SITE.test(item.question) ? 'na' : 'compliant';
     records.push({
       type: 'itemResponse',
-      id: responseIdFor(inspection.id, item.id),
+      id: deriveResponseId(inspection.id, item.id),
       inspectionId: inspection.id,
       itemId: item.id,
       result: fate ? 'deficient' : otherwise,

@@ -16,7 +16,7 @@ import { ActionHistory } from './ActionHistory.js';
 import { FixLinks } from './FixLinks.js';
 import { FoundAndFixed } from './FoundAndFixed.js';
 
-export const placeOfAction = ({ action, content }) =>
+export const formatActionSubtitle = ({ action, content }) =>
   joinPhrases([content.inspection.siteName, `Finding ${action.number}`]);
 
 /** An action's whole story: the body of its screen, and of the second pane. */

@@ -10,7 +10,7 @@ import { Row } from '../ui/Row.js';
 import { ScrollBody } from '../ui/ScrollBody.js';
 import { Text } from '../ui/Text.js';
 import { ActionButtons } from './ActionButtons.js';
-import { ActionDetail, placeOfAction } from './ActionDetail.js';
+import { ActionDetail, formatActionSubtitle } from './ActionDetail.js';
 import { ActionMenu } from './ActionMenu.js';
 
 export const LIST_PANE_WIDTH = 400;
@@ -28,7 +28,7 @@ function DetailPane({ actionId, onGone }) {
                   {found.action.title}
                 </Text>
                 <Text variant="detail" color="muted">
-                  {placeOfAction(found)}
+                  {formatActionSubtitle(found)}
                 </Text>
               </View>
               <View style={styles.menu}>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { calendarDaysBetween, dateIn, formatDate } from '@toeboard/core/dates.js';
+import { countCalendarDays, dateIn, formatDate } from '@toeboard/core/dates.js';
 import { formatScore } from '@toeboard/core/inspections/score.js';
 import { INSPECTION_STATUSES, isFinished } from '@toeboard/core/inspections/status.js';
 import { counted } from '@toeboard/core/words.js';
@@ -25,7 +25,7 @@ function Byline({ inspection: { client, startedAt, inspectorId, inspectorName } 
   const { user, company } = useAccount();
   const today = useToday();
   const date = dateIn(startedAt, company.timeZone);
-  const day = RECENT_DAYS[calendarDaysBetween(date, today)] ?? formatDate(date, today);
+  const day = RECENT_DAYS[countCalendarDays(date, today)] ?? formatDate(date, today);
   return (
     <Text variant="detail" color="muted">
       {joinPhrases([client, day, inspectorId !== user.id && inspectorName])}

@@ -1,4 +1,4 @@
-import { siteKeyOf } from '@toeboard/core/inspections/sites.js';
+import { getSiteKey } from '@toeboard/core/inspections/sites.js';
 import { compact } from 'es-toolkit';
 
 const nameSite = ({ siteName, client }) => compact([siteName, client]).join(' · ');
@@ -6,7 +6,7 @@ const nameSite = ({ siteName, client }) => compact([siteName, client]).join(' ·
 /** What an integration can cover. Each option's `fields` say so to the server. */
 export const coverageOptions = (sites, groups) => [
   ...sites.map(({ siteName, client }) => ({
-    value: siteKeyOf({ siteName, client }),
+    value: getSiteKey({ siteName, client }),
     label: nameSite({ siteName, client }),
     subtitle: 'Site',
     fields: { siteName, client },

@@ -4,10 +4,10 @@ import { useRunSelector } from '../../hooks/useRun.js';
 import { Text } from '../ui/Text.js';
 
 export function Score() {
-  const figure = useRunSelector(({ summary }) => formatScore(summary.score));
+  const formattedScore = useRunSelector(({ summary }) => formatScore(summary.score));
   return (
-    <View accessible role="group" aria-label={`Score ${figure}`} style={styles.score}>
-      <Text variant="figure">{figure}</Text>
+    <View accessible role="group" aria-label={`Score ${formattedScore}`} style={styles.score}>
+      <Text variant="figure">{formattedScore}</Text>
       <Text variant="caption" color="muted">
         Score
       </Text>

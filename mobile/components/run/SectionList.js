@@ -13,15 +13,19 @@ import { Touchable } from '../ui/Touchable.js';
 function SectionButton({ section, isCurrent, onPress }) {
   const styles = useStyles();
   const { name, items } = section;
-  const total = items.length;
-  const answered = useRunResults((results) => total - unansweredIn(section, results).length);
-  const deficient = useRunResults(
+  const itemCount = items.length;
+  const answeredCount = useRunResults(
+    (results) => itemCount - unansweredIn(section, results).length,
+  );
+  const deficientCount = useRunResults(
     (results) => items.filter(({ id }) => results.get(id) === 'deficient').length,
   );
 
   return (
     <Touchable
-      aria-label={total ? `${name}, ${answered} of ${total}, ${deficient} deficient` : name}
+      aria-label={
+        itemCount ? `${name}, ${answeredCount} of ${itemCount}, ${deficientCount} deficient` : name
+      }
       aria-current={isCurrent}
       onPress={onPress}
       style={[styles.section, isCurrent && styles.current]}
@@ -30,15 +34,19 @@ function SectionButton({ section, isCurrent, onPress }) {
         <Text variant="strong" style={layout.fill}>
           {name}
         </Text>
-        {deficient > 0 && <Badge tone="danger" icon="warning-outline" label={deficient} />}
-        {total > 0 && <Text variant="detail" color="muted">{`${answered} of ${total}`}</Text>}
+        {deficientCount > 0 && (
+          <Badge tone="danger" icon="warning-outline" label={deficientCount} />
+        )}
+        {itemCount > 0 && (
+          <Text variant="detail" color="muted">{`${answeredCount} of ${itemCount}`}</Text>
+        )}
       </Row>
-      {total > 0 && (
+      {itemCount > 0 && (
         <ProgressBar
           label={name}
-          value={answered}
-          max={total}
-          tone={answered === total ? 'success' : 'primary'}
+          value={answeredCount}
+          max={itemCount}
+          tone={answeredCount === itemCount ? 'success' : 'primary'}
         />
       )}
     </Touchable>

@@ -7,12 +7,12 @@ import { Icon } from '../ui/Icon.js';
 import { Notice } from '../ui/Notice.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
-import { backupStateOf } from './backupState.js';
+import { getBackupState } from './backupState.js';
 
 export function BackupCard({ sync }) {
   const isOnline = useOnline();
   const describeMoment = useDescribeMoment();
-  const { icon, tone, title } = backupStateOf(sync, isOnline);
+  const { icon, tone, title } = getBackupState(sync, isOnline);
   const { lastSyncedAt, error } = sync;
 
   return (

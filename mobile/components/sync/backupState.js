@@ -5,7 +5,7 @@ import { counted } from '@toeboard/core/words.js';
  * @param {ReturnType<import('../../hooks/useSync.js').useSync>} sync
  * @returns {{ icon: string, tone: string, title: string }}
  */
-export function backupStateOf(sync, isOnline) {
+export function getBackupState(sync, isOnline) {
   const { failedCount, conflictCount, waitingCount, lastSyncedAt, hasChecklists, error } = sync;
   const state = (icon, tone, title) => ({ icon: `${icon}-outline`, tone, title });
 

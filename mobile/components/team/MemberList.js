@@ -18,7 +18,6 @@ export function MemberList({ title, members, onChoose }) {
             color={member.active ? undefined : 'muted'}
             title={member.id === user.id ? `${member.name} (you)` : member.name}
             subtitle={`${member.email}\n${describeAccess(member, groups)}`}
-
             onPress={() => onChoose(member)}
           />
         ))}

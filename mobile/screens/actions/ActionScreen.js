@@ -1,5 +1,5 @@
 import { ActionButtons } from '../../components/actions/ActionButtons.js';
-import { ActionDetail, placeOfAction } from '../../components/actions/ActionDetail.js';
+import { ActionDetail, formatActionSubtitle } from '../../components/actions/ActionDetail.js';
 import { ActionMenu } from '../../components/actions/ActionMenu.js';
 import { WithAction } from '../../components/actions/WithAction.js';
 import { Screen } from '../../components/ui/Screen.js';
@@ -25,7 +25,7 @@ export function ActionScreen({ route, navigation }) {
           <Screen
             key={actionId}
             title={isLong ? 'Corrective action' : title}
-            subtitle={placeOfAction(found)}
+            subtitle={formatActionSubtitle(found)}
             onBack={leave}
             right={<ActionMenu {...found} onDeleted={leave} />}
             footer={<ActionButtons action={found.action} />}

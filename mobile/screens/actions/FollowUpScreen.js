@@ -16,7 +16,7 @@ import { Screen } from '../../components/ui/Screen.js';
 import { useCloseOutReport } from '../../hooks/useActionFiles.js';
 import { layout } from '../../styles/layout.js';
 
-const rowsOf = (content, items) =>
+const buildActionRows = (content, items) =>
   withFindings(content, items)
     .map((action) => ({ ...action, photoSha256: action.photos[0]?.sha256 }))
     .sort(byUrgency);
@@ -35,7 +35,7 @@ function Progress({ actions }) {
 }
 
 function FollowUp({ content, checklist }) {
-  const rows = useMemo(() => rowsOf(content, checklist.items), [content, checklist]);
+  const rows = useMemo(() => buildActionRows(content, checklist.items), [content, checklist]);
   const report = useCloseOutReport(content.inspection);
 
   return (

@@ -6,7 +6,7 @@ import {
   needsFixing,
   statusBadgeOf,
 } from '@toeboard/core/actions/status.js';
-import { calendarDaysBetween, dateIn, formatDate, formatLongDate } from '@toeboard/core/dates.js';
+import { countCalendarDays, dateIn, formatDate, formatLongDate } from '@toeboard/core/dates.js';
 import { listFindings } from '@toeboard/core/inspections/findings.js';
 import { footerSiteOf, formatSigningTime } from '@toeboard/core/reports/facts.js';
 import { describeFindings } from '@toeboard/core/reports/findings.js';
@@ -17,7 +17,7 @@ const hasItsFile = ({ sha256, remoteKey }) => !sha256 || Boolean(remoteKey);
 
 function closureFacts({ dueDate, closedAt, closedByName }, timeZone) {
   const closedOn = dateIn(closedAt, timeZone);
-  const daysLate = calendarDaysBetween(dueDate, closedOn);
+  const daysLate = countCalendarDays(dueDate, closedOn);
   const timing = daysLate > 0 ? `${counted(daysLate, 'day')} late` : 'on time';
   return [
     { label: 'Closed', value: `${formatDate(closedOn)}, ${timing}` },

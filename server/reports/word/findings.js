@@ -21,7 +21,7 @@ const DIVIDER = { border: { top: rule(COLORS.line, 6, 10) } };
 function buildIntroduction({ badges, question, citation }) {
   const lineBreak = new TextRun({ break: 1 });
   const runs = [
-    ...badges.flatMap((each) => [badge(each), new TextRun('  ')]),
+    ...badges.flatMap((badgeProps) => [badge(badgeProps), new TextRun('  ')]),
     ...(question ? [lineBreak, ...lines(question)] : []),
     ...(citation?.label ? [lineBreak, link(citation)] : []),
   ];
@@ -52,7 +52,7 @@ function buildFinding(finding, pictures) {
   ];
 }
 
-export const findings = (report, pictures) =>
+export const buildFindings = (report, pictures) =>
   report.findings.length === 0
     ? [heading(WORDING.findings), note(WORDING.noFindings)]
     : [

@@ -6,7 +6,7 @@ import { compact } from 'es-toolkit';
 import { signatureImage, withMarks } from '../images.js';
 import { cover } from './cover.js';
 import { embedPictures } from './embedding.js';
-import { findings } from './findings.js';
+import { buildFindings } from './findings.js';
 import { badge, heading, link, paragraph, table } from './parts.js';
 import { signatures } from './signatures.js';
 import { PAGE, STYLES, TEXT_WIDTH } from './styles.js';
@@ -22,7 +22,7 @@ const checklist = (report) => [
 ];
 
 // Each gives its paragraphs and tables in lists of any depth, where a falsy entry is left out.
-const PARTS = { cover, summary, findings, checklist, signatures };
+const PARTS = { cover, summary, findings: buildFindings, checklist, signatures };
 
 function footer(text) {
   const pageNumber = [new Tab(), 'Page ', PageNumber.CURRENT, ' of ', PageNumber.TOTAL_PAGES];

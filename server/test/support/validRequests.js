@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { anEvent, anInspection, edited, MADE_AT } from '@toeboard/core/test/support/records.js';
 import { aSignedInspection } from '@toeboard/core/test/support/signedInspection.js';
 import { pick } from 'es-toolkit';
-import { downloadLinkFor } from '../../logic/downloads.js';
+import { buildDownloadLink } from '../../logic/downloads.js';
 import { aParty, fixLinkIn } from './actions.js';
 import { checklistCsv, uploadChecklist } from './checklists.js';
 import { aJpeg } from './images.js';
@@ -107,7 +107,7 @@ export async function aFullCompany(server) {
     'post /inspections/:id/fix-links': { role: 'party', email: party.responsibleEmail },
     'post /deliveries/:id/retry': { email: delivery.email },
     'get /deliveries/:id/file': {
-      token: downloadLinkFor(server.services.config, delivery).url.split('=')[1],
+      token: buildDownloadLink(server.services.config, delivery).url.split('=')[1],
     },
     'get /actions': { ...actions, after: `1_0_${ids.actions}` },
     'get /actions.csv': actions,

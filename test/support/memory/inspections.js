@@ -1,10 +1,10 @@
 import { checkArchivable } from '@toeboard/core/inspections/archive.js';
-import { looseName, siteKeyOf } from '@toeboard/core/inspections/sites.js';
+import { looseName, getSiteKey } from '@toeboard/core/inspections/sites.js';
 import { parseInput } from '@toeboard/core/problems.js';
 import { openedInspection, pushSchema, toWire } from '@toeboard/core/sync/wire.js';
 
 const matches = (inspection, { search = '', status, archived }) =>
-  siteKeyOf(inspection).includes(looseName(search)) &&
+  getSiteKey(inspection).includes(looseName(search)) &&
   (!status || inspection.status === status) &&
   (archived === undefined || String(archived) === String(inspection.archivedAt !== null));
 
