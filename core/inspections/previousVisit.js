@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import { getResultsByItemId } from './results.js';
 import { scoreOf } from './score.js';
 import { looseName, getSiteKey } from './sites.js';
 import { isFinished } from './status.js';
@@ -29,7 +30,7 @@ export function previousInspectionAmong(candidates, inspection) {
 
 /** @returns {Visit} */
 export function describeVisit(content, items) {
-  const results = new Map(content.responses.map(({ itemId, result }) => [itemId, result]));
+  const results = getResultsByItemId(content.responses);
   return {
     startedAt: content.inspection.startedAt,
     score: scoreOf(content, items),

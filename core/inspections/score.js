@@ -1,4 +1,5 @@
 import { round } from 'es-toolkit';
+import { getResultsByItemId } from './results.js';
 import { severityOf } from './severity.js';
 
 function worstSeverityByItem(observations) {
@@ -15,7 +16,7 @@ function worstSeverityByItem(observations) {
  * @param {{ id: string, weight: number }[]} items A whole checklist's, or one section's.
  */
 export function pointsOf({ responses, observations }, items) {
-  const results = new Map(responses.map(({ itemId, result }) => [itemId, result]));
+  const results = getResultsByItemId(responses);
   const worst = worstSeverityByItem(observations);
   let earned = 0;
   let lost = 0;

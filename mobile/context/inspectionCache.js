@@ -3,10 +3,12 @@ import { summarizeInspection } from '@toeboard/core/inspections/summary.js';
 import { parentIdOf } from '@toeboard/core/records/types.js';
 import { orRefusal } from '@toeboard/core/sync/wire.js';
 import { isEqual, mapValues } from 'es-toolkit';
-import { shallow } from 'zustand/vanilla/shallow';
 import { applyEdit, parentsFirst } from '../sync/edits.js';
 
 export const INSPECTION_KEY = 'openInspection';
+
+const haveSameElements = (list, other) =>
+  list.length === other?.length && list.every((record, index) => record === other[index]);
 
 /**
  * An open inspection as screens get it, or null if it is deleted. Whatever has not changed since
@@ -14,10 +16,13 @@ export const INSPECTION_KEY = 'openInspection';
  * @param {Map<string, object>} records By id, tombstones included.
  */
 export function viewOf(records, checklist, previous) {
-  const content = mapValues(assembleInspection([...records.values()]), (part, name) =>
-    shallow(part, previous?.content[name]) ? previous.content[name] : part,
+  const { inspection, ...childLists } = assembleInspection([...records.values()]);
+  if (inspection.deleted) return null;
+
+  const stableLists = mapValues(childLists, (list, name) =>
+    haveSameElements(list, previous?.content[name]) ? previous.content[name] : list,
   );
-  if (content.inspection.deleted) return null;
+  const content = { inspection, ...stableLists };
   return { records, content, checklist, summary: summarizeInspection(content, checklist.items) };
 }
 

@@ -1,19 +1,6 @@
-import { NavigationContext } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { use, useCallback, useSyncExternalStore } from 'react';
-import { stopAll } from '../utils/stopAll.js';
+import { useIsScreenVisible } from './useIsScreenVisible.js';
 import { useWorkspace } from './useWorkspace.js';
-
-/** Like `useIsFocused`, but what stands outside any screen is always shown. */
-function useIsShown() {
-  const navigation = use(NavigationContext);
-  const subscribe = useCallback(
-    (onChange) =>
-      stopAll(['focus', 'blur'].flatMap((name) => navigation?.addListener(name, onChange) ?? [])),
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
 
 /**
  * A query on the device's database. It is read again when something it watches changes, but only
@@ -30,7 +17,7 @@ export function useLocalQuery({ key, watch, read, ...options }) {
     queryFn: () => db.read(read),
     meta: { watch },
     staleTime: Infinity,
-    subscribed: useIsShown(),
+    subscribed: useIsScreenVisible(),
     ...options,
   });
 }

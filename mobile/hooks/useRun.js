@@ -1,9 +1,10 @@
+import { getResultsByItemId } from '@toeboard/core/inspections/results.js';
 import { sectionsOf } from '@toeboard/core/inspections/sections.js';
 import { isFinished } from '@toeboard/core/inspections/status.js';
 import { groupBy, maxBy } from 'es-toolkit';
 import { useContext, useMemo, useState } from 'react';
 import { RunContext } from '../context/RunContext.js';
-import { GENERAL_ROW, getResultsByItemId } from '../utils/checklistRows.js';
+import { GENERAL_ROW } from '../utils/checklistRows.js';
 import { useAnswers } from './useAnswers.js';
 import { useInspection } from './useInspection.js';
 import { useOpenObservation } from './useOpenObservation.js';

@@ -1,5 +1,3 @@
-import { memoize } from 'es-toolkit';
-
 export const FILTERS = {
   all: { label: 'All', keeps: () => true },
   unanswered: { label: 'Unanswered', keeps: (result) => result === undefined },
@@ -30,9 +28,3 @@ export function checklistRows(sections, { isShown = () => true, hasGeneral = fal
 
 export const unansweredIn = (section, results) =>
   section.items.filter(({ id }) => !results.has(id));
-
-/** Memoized, because every visible row reads it after each answer. */
-export const getResultsByItemId = memoize(
-  (responses) => new Map(responses.map(({ itemId, result }) => [itemId, result])),
-  { cache: new WeakMap() },
-);

@@ -1,5 +1,6 @@
+import { getResultsByItemId } from '@toeboard/core/inspections/results.js';
 import { sectionsOf } from '@toeboard/core/inspections/sections.js';
-import { getResultsByItemId, unansweredIn } from './checklistRows.js';
+import { unansweredIn } from './checklistRows.js';
 
 /** What an inspection still lacks: severities, which it needs, and answers, which it can go without. */
 export function gapsOf({ responses }, items, findings) {

@@ -1,15 +1,12 @@
-import { wasDeficient } from '@toeboard/core/inspections/previousVisit.js';
-import { useRun, useRunResults } from '../../hooks/useRun.js';
+import { useRun } from '../../hooks/useRun.js';
 import { Card } from '../ui/Card.js';
 import { Text } from '../ui/Text.js';
 import { ItemCard } from './ItemCard.js';
 import { ItemObservations } from './ItemObservations.js';
 import { SectionHeading } from './SectionHeading.js';
 
-/** Subscribes to one row's data, so that an answer re-renders only its own card. */
 export function ChecklistRow({ row }) {
-  const { observationsByRow, previousVisit, isReadOnly, answer } = useRun();
-  const result = useRunResults((results) => results.get(row.id));
+  const { observationsByRow } = useRun();
   const observations = observationsByRow[row.id];
 
   if (row.kind === 'heading') return <SectionHeading section={row.opens} />;
@@ -23,14 +20,5 @@ export function ChecklistRow({ row }) {
       </Card>
     );
   }
-  return (
-    <ItemCard
-      item={row.item}
-      result={result}
-      observations={observations}
-      wasDeficient={wasDeficient(row.item, previousVisit)}
-      isReadOnly={isReadOnly}
-      onAnswer={answer}
-    />
-  );
+  return <ItemCard item={row.item} observations={observations} />;
 }

@@ -1,5 +1,6 @@
+import { mapValues } from 'es-toolkit';
 import { RADIUS, SPACE, TARGET } from '../../styles/scales.js';
-import { themedStyles, useTheme } from '../../styles/theme.js';
+import { themedStyles } from '../../styles/theme.js';
 import { Icon } from '../ui/Icon.js';
 import { Row } from '../ui/Row.js';
 import { Text } from '../ui/Text.js';
@@ -12,14 +13,13 @@ import { Touchable } from '../ui/Touchable.js';
  */
 export function ChoiceButtons({ label, options, value, onChoose, disabled, gap }) {
   const styles = useStyles();
-  const colors = useTheme();
+  const fillStyles = useFillStyles();
 
   return (
     <Row gap={gap} role="radiogroup" aria-label={label}>
       {options.map((option) => {
         const isChosen = option.value === value;
         const ink = isChosen ? 'onTone' : 'muted';
-        const fill = colors[option.tone];
         return (
           <Touchable
             key={option.value}
@@ -29,7 +29,7 @@ export function ChoiceButtons({ label, options, value, onChoose, disabled, gap }
             // A locked answer keeps its full color, so that it can still be read at a glance.
             disabled={disabled && !isChosen}
             onPress={() => !disabled && onChoose(option.value)}
-            style={[styles.choice, isChosen && { backgroundColor: fill, borderColor: fill }]}
+            style={[styles.choice, isChosen && fillStyles[option.tone]]}
           >
             {option.icon ? (
               <Icon name={option.icon} size={20} color={ink} />
@@ -47,6 +47,10 @@ export function ChoiceButtons({ label, options, value, onChoose, disabled, gap }
     </Row>
   );
 }
+
+const useFillStyles = themedStyles((colors) =>
+  mapValues(colors, (color) => ({ backgroundColor: color, borderColor: color })),
+);
 
 const useStyles = themedStyles((colors) => ({
   choice: {

@@ -11,7 +11,7 @@ const BY_STATUS = {
 const SIGNED = { message: 'This inspection is signed. Any change voids the signatures.' };
 
 const findRefused = ({ inspection, responses, signatures }) =>
-  [inspection, ...responses, ...signatures].find(({ syncState }) => syncState === 'failed');
+  [inspection].concat(responses, signatures).find(({ syncState }) => syncState === 'failed');
 
 /** Says why an inspection's edits were refused or cannot be made, or what one would cost. */
 export function StandingNotice({ content, status, style }) {

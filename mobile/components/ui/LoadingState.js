@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 import { SPACE } from '../../styles/scales.js';
 import { useTheme } from '../../styles/theme.js';
 import { Stack } from './Stack.js';
@@ -6,9 +7,16 @@ import { Text } from './Text.js';
 
 export function LoadingState({ label = 'Loading…' }) {
   const colors = useTheme();
+  // A covered screen does not load, so its spinner would animate indefinitely.
+  const isScreenVisible = useIsScreenVisible();
   return (
     <Stack role="status" style={styles.state}>
-      <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+      <ActivityIndicator
+        aria-hidden
+        animating={isScreenVisible}
+        size="large"
+        color={colors.primary}
+      />
       <Text variant="detail" color="muted" center>
         {label}
       </Text>
