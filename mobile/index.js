@@ -1,7 +1,6 @@
 import { createServices } from './services/createServices.js';
-import { keepOfflineCopy } from './services/offlineCopy';
+import { startWithOfflineCopy } from './services/offlineCopy';
 import { startApp } from './startApp.js';
 
 const services = createServices();
-startApp(services);
-keepOfflineCopy().catch(services.log);
+startWithOfflineCopy(() => startApp(services)).catch(services.log);

@@ -1,4 +1,4 @@
-import { asyncNoop } from 'es-toolkit';
-
 /** An installed app is on the phone already, and its store updates it. */
-export const keepOfflineCopy = asyncNoop;
+export async function startWithOfflineCopy(startApp) {
+  startApp();
+}

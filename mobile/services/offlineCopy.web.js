@@ -1,9 +1,10 @@
-import { noop } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import { appState } from './appState.js';
 import { network } from './network';
 import { showToast } from './toast.js';
 
 const CHECK_EVERY_MS = 60 * 60 * 1000;
+const ACTIVATION_TIMEOUT_MS = 5000;
 
 const switchTo = (worker) => worker.postMessage({ type: 'SKIP_WAITING' });
 
@@ -23,17 +24,23 @@ function reloadWhenReplaced() {
 }
 
 /**
- * Keeps the app's own files in the browser, so that it starts with no connection. A new version
- * never interrupts work: it is offered, and takes over at the next reload at the latest.
+ * Activates a waiting worker on a reload. It must run before the app starts: in Chromium, a request
+ * made while the workers are switching can stall both the request and the switch.
  */
-export async function keepOfflineCopy() {
-  if (!window.isSecureContext) return;
-  reloadWhenReplaced();
-  const registration = await navigator.serviceWorker.register('/service-worker.js');
+async function activateWaitingWorker() {
+  const [navigation] = performance.getEntriesByType('navigation');
+  if (navigation?.type !== 'reload') return;
+  const registration = await navigator.serviceWorker.getRegistration();
+  if (!registration?.waiting) return;
 
-  const [arrival] = performance.getEntriesByType('navigation');
-  if (registration.waiting && arrival?.type === 'reload') switchTo(registration.waiting);
-  else offerUpdate(registration);
+  switchTo(registration.waiting);
+  // Activation reloads the page. After the timeout, the current version starts instead.
+  await delay(ACTIVATION_TIMEOUT_MS);
+}
+
+async function watchForUpdates() {
+  const registration = await navigator.serviceWorker.register('/service-worker.js');
+  offerUpdate(registration);
 
   const watchInstall = () =>
     registration.installing?.addEventListener('statechange', () => offerUpdate(registration));
@@ -45,4 +52,15 @@ export async function keepOfflineCopy() {
   setInterval(check, CHECK_EVERY_MS);
   appState.onForeground(check);
   network.onChange(() => navigator.onLine && check());
+}
+
+/**
+ * Calls `startApp`, and caches the app's files so that it also starts offline. A new version never
+ * interrupts work: it is offered, and activated at the next reload at the latest.
+ */
+export async function startWithOfflineCopy(startApp) {
+  if (!navigator.serviceWorker) return startApp();
+  reloadWhenReplaced();
+  await activateWaitingWorker().finally(startApp);
+  await watchForUpdates();
 }
